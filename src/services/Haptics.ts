@@ -1,0 +1,5 @@
+export type HapticEffect = 'success' | 'warning' | 'selection';
+
+export interface Haptics {
+  playEffect(effect: HapticEffect): void;
+}

@@ -1,0 +1,5 @@
+import type { Subscribable } from './Subscribable';
+
+export interface Lifecycle extends Subscribable {
+  isForeground(): boolean;
+}
