@@ -1,5 +1,7 @@
 export const HUNDREDTHS_PER_UNIT = 100;
 export const MAX_FRACTION_DIGITS = 2;
+/** Longer text is rejected before any pattern runs on it. */
+export const MAX_NUMBER_TEXT_LENGTH = 200;
 
 /** How the user's locale writes a number. */
 export interface NumberFormat {

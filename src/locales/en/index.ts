@@ -1,0 +1,11 @@
+import common from './common.json';
+import format from './format.json';
+import input from './input.json';
+import templates from './templates.json';
+
+export const en = {
+  common,
+  format,
+  input,
+  templates,
+};
