@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import type { KeyValueStorage } from '../services/KeyValueStorage';
+import { ROOT_KEY, ROOT_MIRROR_KEY } from './keys';
+import { migrateRoot, type MigrationContext } from './migrations';
+import { rootSchema, type Root } from './rootSchema';
+
+const versionedJsonSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.looseObject({
+    formatVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  }),
+);
+
+function parseRoot(
+  json: string | null,
+  context: MigrationContext,
+): Root | null {
+  const versioned = v.safeParse(versionedJsonSchema, json);
+  if (!versioned.success) {
+    return null;
+  }
+  const root = v.safeParse(rootSchema, migrateRoot(versioned.output, context));
+  return root.success ? root.output : null;
+}
+
+/** Returns the root in the current format. Throws rather than mistake stored records for none. */
+export function readRoot(
+  storage: KeyValueStorage,
+  chunkCount: number,
+  context: MigrationContext,
+): Root {
+  const root =
+    parseRoot(storage.getString(ROOT_KEY), context) ??
+    parseRoot(storage.getString(ROOT_MIRROR_KEY), context);
+  if (root !== null) {
+    return root;
+  }
+  if (chunkCount > 0) {
+    throw new Error(
+      `Storage holds ${chunkCount} chunks but no readable root or mirror`,
+    );
+  }
+  return v.parse(rootSchema, migrateRoot({ formatVersion: 0 }, context));
+}

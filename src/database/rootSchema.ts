@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+import { currencySchema, idSchema } from '../engine/recordSchemas';
+import { TIERS } from '../engine/tiers';
+import { watchTapSchema } from '../engine/watch/messages';
+
+const chunkIdSchema = v.pipe(v.number(), v.integer());
+
+const deviceStateSchema = v.object({
+  settings: v.object({
+    notifyHalf: v.boolean(),
+    notifyEnd: v.boolean(),
+    syncEnabled: v.boolean(),
+    currency: currencySchema,
+  }),
+  entitlement: v.nullable(
+    v.object({
+      tier: v.picklist(TIERS),
+      expiresAt: v.nullable(v.number()),
+      willRenew: v.boolean(),
+      checkedAt: v.number(),
+    }),
+  ),
+  sync: v.object({
+    cursor: v.nullable(v.string()),
+    accountId: v.nullable(v.string()),
+    lastSyncedAt: v.nullable(v.number()),
+    /** The cloud asked for no request before this time. */
+    retryAt: v.nullable(v.number()),
+  }),
+  heldUses: v.pipe(v.array(watchTapSchema), v.readonly()),
+  /** Corrupt values stay under their keys until the user deletes all data. */
+  quarantinedChunkIds: v.pipe(v.array(chunkIdSchema), v.readonly()),
+  /** Stored, because a background launch can find corruption with nobody to tell. */
+  hasCorruptionNotice: v.boolean(),
+});
+
+const ledgerIndexSchema = v.tuple([
+  idSchema,
+  chunkIdSchema,
+  v.array(chunkIdSchema),
+]);
+
+export const rootSchema = v.object({
+  formatVersion: v.number(),
+  nextChunkId: chunkIdSchema,
+  device: deviceStateSchema,
+  ledgers: v.array(ledgerIndexSchema),
+});
+
+/** What stays on this device: never synced and never in a backup file. */
+export type DeviceState = Readonly<v.InferOutput<typeof deviceStateSchema>>;
+export type Settings = Readonly<DeviceState['settings']>;
+export type LedgerIndex = [
+  itemId: string,
+  headChunkId: number,
+  pageChunkIds: number[],
+];
+export type Root = v.InferOutput<typeof rootSchema>;
