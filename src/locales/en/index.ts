@@ -1,11 +1,13 @@
 import common from './common.json';
 import format from './format.json';
 import input from './input.json';
+import reminders from './reminders.json';
 import templates from './templates.json';
 
 export const en = {
   common,
   format,
   input,
+  reminders,
   templates,
 };

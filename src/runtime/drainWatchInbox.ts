@@ -1,0 +1,37 @@
+import { REFUSED_ITEM_ID, type Receipt } from '../engine/watch/answers';
+import {
+  parseWatchMessage,
+  parseWatchMessageId,
+  type WatchMessage,
+} from '../engine/watch/messages';
+import type { WatchLink } from '../services/WatchLink';
+import { receiveWatchMessages } from '../store/commands/watchCommands';
+import type { AppDispatch } from '../store/types';
+
+/** Stores every message in one commit, and only then removes its inbox entry. */
+export async function drainWatchInbox(
+  watch: WatchLink,
+  dispatch: AppDispatch,
+): Promise<Receipt[]> {
+  const entries = await watch.readInbox();
+  const messages: WatchMessage[] = [];
+  const refusals: Receipt[] = [];
+  for (const { json } of entries) {
+    const message = parseWatchMessage(json);
+    if (message !== null) {
+      messages.push(message);
+      continue;
+    }
+    const id = parseWatchMessageId(json);
+    if (id !== null) {
+      refusals.push({ id, itemId: REFUSED_ITEM_ID });
+    }
+  }
+
+  // Also without messages, since an edit or a deletion can release a held use.
+  dispatch(receiveWatchMessages(messages));
+  if (entries.length > 0) {
+    await watch.removeInboxEntries(entries.map(entry => entry.entryId));
+  }
+  return [...refusals, ...messages];
+}

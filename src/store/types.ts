@@ -1,0 +1,36 @@
+import type {
+  Store,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { DataRepository } from '../repositories/DataRepository';
+import type { Services } from '../services/Services';
+import type { DataState } from './slices/dataSlice';
+import type { Environment } from './slices/environmentSlice';
+
+export interface RootState {
+  readonly data: DataState;
+  readonly environment: Environment;
+}
+
+export interface CommandContext {
+  readonly services: Services;
+  readonly repository: DataRepository;
+}
+
+/** A command returns only once its write is stored, and otherwise throws `StorageWriteError`. */
+export type Command<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  CommandContext,
+  UnknownAction
+>;
+
+export type AppDispatch = ThunkDispatch<
+  RootState,
+  CommandContext,
+  UnknownAction
+>;
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
