@@ -59,6 +59,10 @@ export class FakeClock extends StatefulFake<ClockState> implements Clock {
     this.setState({ offsetMs: this.state.offsetMs + durationMs });
   }
 
+  setRunning(isRunning: boolean): void {
+    this.setState({ isRunning, offsetMs: this.now() - getBaseTime(isRunning) });
+  }
+
   setTimeZone(id: string): void {
     this.timeZone = createTimeZone(id);
     this.notifyListeners();

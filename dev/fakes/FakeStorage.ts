@@ -30,8 +30,8 @@ export class FakeStorage extends Emitter<string> implements KeyValueStorage {
   }
 
   setString(key: string, value: string): void {
+    const failureMode = this.getNextWriteFailure();
     this.writeCount += 1;
-    const failureMode = this.getWriteFailureMode();
     if (failureMode === 'throw') {
       throw new Error(`Simulated write failure for key=${key}`);
     }
@@ -80,18 +80,19 @@ export class FakeStorage extends Emitter<string> implements KeyValueStorage {
     this.writeFailure = null;
   }
 
+  getNextWriteFailure(): WriteFailureMode | null {
+    if (this.writeFailure === null) {
+      return null;
+    }
+    const { mode, first, last } = this.writeFailure;
+    const writeNumber = this.writeCount + 1;
+    return writeNumber >= first && writeNumber <= last ? mode : null;
+  }
+
   private assertReadable(): void {
     if (this.remainingReadFailures > 0) {
       this.remainingReadFailures -= 1;
       throw new Error('Simulated read failure');
     }
-  }
-
-  private getWriteFailureMode(): WriteFailureMode | null {
-    if (this.writeFailure === null) {
-      return null;
-    }
-    const { mode, first, last } = this.writeFailure;
-    return this.writeCount >= first && this.writeCount <= last ? mode : null;
   }
 }

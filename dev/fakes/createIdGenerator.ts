@@ -1,4 +1,4 @@
-const ID_LENGTH = 21;
+export const ID_LENGTH = 21;
 
 /** Returns a generator of ascending ids that start with `prefix` and have nanoid's length. */
 export function createIdGenerator(prefix: string): () => string {

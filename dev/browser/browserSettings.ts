@@ -1,0 +1,44 @@
+import type { Preferences } from '../../src/services/SystemPreferences';
+import type { BrowserServices } from './Device';
+
+/** Not yet in TypeScript's library. `firstDay` is 1 for Monday and 7 for Sunday. */
+interface LocaleWithWeekInfo extends Intl.Locale {
+  getWeekInfo?(): { firstDay: number };
+}
+
+const DAYS_PER_WEEK = 7;
+const reduceMotionQuery = window.matchMedia('(prefers-reduced-motion: reduce)');
+
+export function readTimeZoneId(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+export function readPreferences(): Partial<Preferences> {
+  const { locale, hour12 } = new Intl.DateTimeFormat(navigator.language, {
+    hour: 'numeric',
+  }).resolvedOptions();
+  const localeInfo: LocaleWithWeekInfo = new Intl.Locale(locale);
+  return {
+    locale,
+    uses24HourClock: hour12 === false,
+    firstWeekday: (localeInfo.getWeekInfo?.().firstDay ?? 0) % DAYS_PER_WEEK,
+    isReduceMotionEnabled: reduceMotionQuery.matches,
+  };
+}
+
+export function followBrowserSettings({
+  clock,
+  lifecycle,
+  systemPreferences,
+}: BrowserServices): void {
+  const updatePreferences = (): void =>
+    systemPreferences.setPreferences(readPreferences());
+  reduceMotionQuery.addEventListener('change', updatePreferences);
+  window.addEventListener('languagechange', updatePreferences);
+  document.addEventListener('visibilitychange', () => {
+    if (clock.getTimeZone().id !== readTimeZoneId()) {
+      clock.setTimeZone(readTimeZoneId());
+    }
+    lifecycle.setForeground(!document.hidden);
+  });
+}

@@ -1,0 +1,37 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+[data-text-scaled] {
+  font-size: var(--scaled-font-size) !important;
+  line-height: var(--scaled-line-height) !important;
+}
+
+/* A page cannot set env(safe-area-inset-*), so padding that uses it is overridden. */
+[style*='safe-area-inset-top'] {
+  padding-top: var(--inset-top, env(safe-area-inset-top)) !important;
+  padding-bottom: var(--inset-bottom, env(safe-area-inset-bottom)) !important;
+}
+
+.date-time-field {
+  box-sizing: border-box;
+  max-width: 100%;
+  min-height: 44px;
+  padding: 0 12px;
+  border: 0;
+  border-radius: 8px;
+  background: light-dark(#eef0ff, #282c52);
+  font:
+    16px Roboto,
+    system-ui,
+    sans-serif;
+}

@@ -1,0 +1,77 @@
+import type { Frame, Page } from '@playwright/test';
+import {
+  FIRST_DEVICE_ID,
+  SECOND_DEVICE_ID,
+  type BrowserServices,
+} from '../../../dev/browser/Device';
+import type { AddressParameters } from '../../../dev/browser/parameters';
+import { START_TIME } from '../../../dev/fakes/FakeClock';
+
+export type OpenOptions = Partial<AddressParameters>;
+
+/** Opens the app in a page and controls its fakes. */
+export class AppDriver {
+  private readonly page: Page;
+
+  constructor(page: Page) {
+    this.page = page;
+  }
+
+  /** By default opens the bare app, with the clock frozen at `START_TIME`. */
+  async open({ now = START_TIME, ...options }: OpenOptions = {}) {
+    const parameters = {
+      bare: true,
+      frozen: true,
+      now: new Date(now).toISOString(),
+      ...options,
+    };
+    const entries = Object.entries(parameters)
+      .filter(([, value]) => value !== undefined)
+      .map(([name, value]) => [name, String(value)]);
+    await this.page.goto(`/?${new URLSearchParams(entries)}`);
+    await this.waitForLaunch();
+  }
+
+  /** Kills the app and starts it again on the same device. */
+  async relaunch() {
+    await this.page.reload();
+    await this.waitForLaunch();
+  }
+
+  async advanceTime(durationMs: number) {
+    await this.page.evaluate(
+      duration => window.bide.advanceTime(duration),
+      durationMs,
+    );
+  }
+
+  getReminders() {
+    return this.page.evaluate(() => window.bide.reminders());
+  }
+
+  /** `callback` runs in the page, so it cannot capture variables: pass them as `argument`. */
+  async evaluateServices<Result, Argument = undefined>(
+    callback: (
+      services: BrowserServices,
+      argument: Argument,
+    ) => Result | Promise<Result>,
+    argument?: Argument,
+  ): Promise<Result> {
+    const services = await this.page.evaluateHandle(() => window.bide.services);
+    return services.evaluate<Result, any>(callback, argument);
+  }
+
+  /** Returns a phone's iframe. Requires `bare: false` and a viewport wide enough for the panel. */
+  getPhoneFrame(phoneNumber: 1 | 2): Frame {
+    const name = phoneNumber === 1 ? FIRST_DEVICE_ID : SECOND_DEVICE_ID;
+    const frame = this.page.frame(name);
+    if (frame === null) {
+      throw new Error(`The page has no iframe with name=${name}`);
+    }
+    return frame;
+  }
+
+  private async waitForLaunch() {
+    await this.page.waitForFunction(() => window.bide !== undefined);
+  }
+}
