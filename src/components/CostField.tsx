@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import type { CostError } from '../engine/input/parseCost';
+import { getVisibleError } from '../engine/input/parseResult';
 import { MAX_COST } from '../engine/limits';
 import type { Hundredths } from '../engine/records';
 import type { CostInput } from '../hooks/useCostInput';
@@ -31,16 +32,14 @@ export function CostField({
 }: CostFieldProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const visibleError = getVisibleError(result, isEmptyErrorHidden);
 
   function getHint(value: Hundredths): string {
     const amount = formatter.formatMoney({ amount: value, currency });
     return formatHint?.(amount) ?? t('input.cost.hint', { amount });
   }
 
-  function getErrorMessage(error: CostError): string | null {
-    if (error === 'empty' && isEmptyErrorHidden) {
-      return null;
-    }
+  function getErrorMessage(error: CostError): string {
     if (error === 'tooManyDecimals' && format.fractionDigits === 0) {
       return t('input.cost.errors.noDecimals', { currency });
     }
@@ -59,7 +58,7 @@ export function CostField({
       value={text}
       prefix={format.symbol}
       hint={result.isValid ? getHint(result.value) : undefined}
-      error={result.isValid ? null : getErrorMessage(result.error)}
+      error={visibleError && getErrorMessage(visibleError)}
       inputMode={format.fractionDigits === 0 ? 'numeric' : 'decimal'}
       enterKeyHint="done"
       autoComplete="off"

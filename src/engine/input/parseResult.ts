@@ -20,3 +20,13 @@ export function createFailure<ErrorCode extends string>(
 ): ParseFailure<ErrorCode> {
   return { isValid: false, error };
 }
+
+/** A form reports the error `empty` only after a submit, and any other error at once. */
+export function getVisibleError<ErrorCode extends string>(
+  result: ParseResult<unknown, ErrorCode>,
+  isEmptyErrorHidden: boolean,
+): ErrorCode | null {
+  return result.isValid || (isEmptyErrorHidden && result.error === 'empty')
+    ? null
+    : result.error;
+}

@@ -1,12 +1,10 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { MAX_NAME_GRAPHEMES, MAX_NOTE_GRAPHEMES } from '../limits';
+import { MAX_TEXT_LENGTH } from '../recordSchemas';
 import { createFailure, createSuccess, type ParseResult } from './parseResult';
 
 export type NameResult = ParseResult<string, 'empty' | 'tooLong'>;
 export type NoteResult = ParseResult<string | null, 'tooLong'>;
-
-/** The limit of stored records, in UTF-16 code units. One grapheme can be of any length. */
-const MAX_TEXT_LENGTH = 4000;
 
 /** Anything but white space, control and format characters, lone marks and blank fillers. */
 const VISIBLE_CHARACTER =

@@ -41,7 +41,7 @@ export function removeCurrency(text: string, localSymbol: string): string {
       .replace(CURRENCY_SIGN, PLACEHOLDER)
       .replace(WORD, replaceCurrencyWord)
       // In `12€50` the sign is the decimal mark.
-      .replace(/^(\d+)¤(\d{2})(?= |$)/, '$1.$2')
+      .replace(/^([\d ]*\d)¤(\d{2})(?= |$)/, '$1.$2')
       .replace(/^[¤ ]*([-(]?)[¤ ]*/, '$1')
       .replace(/[¤ ]+(\)?)$/, '$1')
   );

@@ -1,4 +1,5 @@
 import common from './common.json';
+import itemForm from './itemForm.json';
 import format from './format.json';
 import input from './input.json';
 import reminders from './reminders.json';
@@ -6,6 +7,7 @@ import templates from './templates.json';
 
 export const en = {
   common,
+  itemForm,
   format,
   input,
   reminders,

@@ -1,4 +1,7 @@
-import { EMOJI_GROUPS } from '../../../src/screens/ItemForm/emoji/emojiCatalog';
+import {
+  EMOJI_GROUP_IDS,
+  getGroupEmoji,
+} from '../../../src/screens/ItemForm/emoji/emojiCatalog';
 import { searchEmoji } from '../../../src/screens/ItemForm/emoji/searchEmoji';
 import { SUGGESTED_EMOJI } from '../../../src/screens/ItemForm/emoji/suggestedEmoji';
 
@@ -36,12 +39,12 @@ describe('searchEmoji', () => {
   });
 });
 
-describe('EMOJI_GROUPS', () => {
-  test('starts with every suggestion', () => {
-    expect(EMOJI_GROUPS[0]?.entries).toHaveLength(SUGGESTED_EMOJI.size);
+describe('getGroupEmoji', () => {
+  test('finds every suggestion in the catalog', () => {
+    expect(getGroupEmoji('suggested')).toHaveLength(SUGGESTED_EMOJI.size);
   });
 
-  test('has no empty group', () => {
-    expect(EMOJI_GROUPS.filter(group => !group.entries.length)).toEqual([]);
+  test.each(EMOJI_GROUP_IDS)('returns emoji for %s', groupId => {
+    expect(getGroupEmoji(groupId)).not.toEqual([]);
   });
 });

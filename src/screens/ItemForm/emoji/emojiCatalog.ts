@@ -5,12 +5,18 @@ import { SUGGESTED_EMOJI } from './suggestedEmoji';
 export interface EmojiEntry {
   readonly emoji: string;
   readonly name: string;
+}
+
+export interface CatalogEntry extends EmojiEntry {
+  readonly groupId: string;
   /** Terms that mark the emoji as a first choice for a temptation. Usually empty. */
   readonly suggestedFor: string;
   readonly keywords: readonly string[];
 }
 
-const UNICODE_GROUP_IDS = [
+/** All but the first are Unicode's groups, with those that suit purchases first. */
+export const EMOJI_GROUP_IDS = [
+  'suggested',
   'food_drink',
   'objects',
   'activities',
@@ -22,45 +28,32 @@ const UNICODE_GROUP_IDS = [
   'flags',
 ] as const;
 
-export type EmojiGroupId = 'suggested' | (typeof UNICODE_GROUP_IDS)[number];
+export type EmojiGroupId = (typeof EMOJI_GROUP_IDS)[number];
 
 /** Every supported iOS version draws Emoji 13, as does Android from version 11. */
 const MAX_EMOJI_VERSION = 13;
 
-function loadUnicodeGroup(groupId: EmojiGroupId): EmojiEntry[] {
-  return unicodeGroups
-    .flatMap(group => (group.slug === groupId ? group.emojis : []))
-    .filter(entry => Number(entry.emoji_version) <= MAX_EMOJI_VERSION)
-    .map(({ emoji, name }) => ({
-      emoji,
-      name,
-      suggestedFor: SUGGESTED_EMOJI.get(emoji) ?? '',
-      keywords: keywordsByEmoji[emoji] ?? [],
-    }));
-}
-
-const UNICODE_GROUPS = UNICODE_GROUP_IDS.map(id => ({
-  id,
-  entries: loadUnicodeGroup(id),
-}));
-
-export const ALL_EMOJI: readonly EmojiEntry[] = UNICODE_GROUPS.flatMap(
-  group => group.entries,
+export const EMOJI_CATALOG: readonly CatalogEntry[] = unicodeGroups.flatMap(
+  group =>
+    group.emojis
+      .filter(entry => Number(entry.emoji_version) <= MAX_EMOJI_VERSION)
+      .map(({ emoji, name }) => ({
+        emoji,
+        name,
+        groupId: group.slug,
+        suggestedFor: SUGGESTED_EMOJI.get(emoji) ?? '',
+        keywords: keywordsByEmoji[emoji] ?? [],
+      })),
 );
 
-function loadSuggestions(): EmojiEntry[] {
-  const entriesByEmoji = new Map(ALL_EMOJI.map(entry => [entry.emoji, entry]));
-  return [...SUGGESTED_EMOJI.keys()].flatMap(
-    emoji => entriesByEmoji.get(emoji) ?? [],
-  );
-}
+const ENTRIES_BY_EMOJI = new Map(
+  EMOJI_CATALOG.map(entry => [entry.emoji, entry]),
+);
 
-interface EmojiGroup {
-  readonly id: EmojiGroupId;
-  readonly entries: readonly EmojiEntry[];
+export function getGroupEmoji(groupId: EmojiGroupId): EmojiEntry[] {
+  return groupId === 'suggested'
+    ? [...SUGGESTED_EMOJI.keys()].flatMap(
+        emoji => ENTRIES_BY_EMOJI.get(emoji) ?? [],
+      )
+    : EMOJI_CATALOG.filter(entry => entry.groupId === groupId);
 }
-
-export const EMOJI_GROUPS: readonly EmojiGroup[] = [
-  { id: 'suggested', entries: loadSuggestions() },
-  ...UNICODE_GROUPS,
-];

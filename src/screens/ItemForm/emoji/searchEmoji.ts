@@ -1,8 +1,12 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { ALL_EMOJI, type EmojiEntry } from './emojiCatalog';
+import {
+  EMOJI_CATALOG,
+  type CatalogEntry,
+  type EmojiEntry,
+} from './emojiCatalog';
 
 interface IndexEntry {
-  readonly entry: EmojiEntry;
+  readonly entry: CatalogEntry;
   /** Words with a space before and after each, so that `includes` finds word boundaries. */
   readonly primaryTerms: string;
   readonly allTerms: string;
@@ -24,7 +28,7 @@ function normalizeTerms(text: string): string {
     .trim();
 }
 
-function createIndexEntry(entry: EmojiEntry): IndexEntry {
+function createIndexEntry(entry: CatalogEntry): IndexEntry {
   const primaryTerms = ` ${normalizeTerms(`${entry.name} ${entry.suggestedFor}`)} `;
   const allTerms = `${primaryTerms}${normalizeTerms(entry.keywords.join(' '))} `;
   return { entry, primaryTerms, allTerms };
@@ -34,7 +38,7 @@ function createIndexEntry(entry: EmojiEntry): IndexEntry {
 function findTypedEmoji(query: string): EmojiEntry[] {
   return [...new Set(splitGraphemes(query))]
     .filter(grapheme => EMOJI_CHARACTER.test(grapheme))
-    .map(emoji => ({ emoji, name: emoji, suggestedFor: '', keywords: [] }));
+    .map(emoji => ({ emoji, name: emoji }));
 }
 
 function removePluralSuffix(word: string): string {
@@ -64,7 +68,7 @@ export function searchEmoji(query: string): EmojiEntry[] {
     return findTypedEmoji(query);
   }
 
-  searchIndex ??= ALL_EMOJI.map(createIndexEntry);
+  searchIndex ??= EMOJI_CATALOG.map(createIndexEntry);
   const words: string[] = normalizeTerms(query).match(/\w+/g) ?? [];
   const stems = words.map(removePluralSuffix);
   const matches = searchIndex.map(indexEntry => {

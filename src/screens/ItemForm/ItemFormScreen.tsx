@@ -1,0 +1,118 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type TextInput } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { CostField } from '../../components/CostField';
+import { Screen } from '../../components/Screen';
+import { SELECTABLE_CATEGORIES, type Category } from '../../engine/records';
+import type { RootScreenProps } from '../../navigation/types';
+import { CooldownField } from './components/CooldownField';
+import { DeleteItemButton } from './components/DeleteItemButton';
+import { DiscardGuard } from './components/DiscardGuard';
+import { EmojiField } from './components/EmojiField';
+import { NameField } from './components/NameField';
+import { RunningCooldownBanner } from './components/RunningCooldownBanner';
+import { styles } from './ItemFormScreen.styles';
+import { useItemForm } from './useItemForm';
+
+export function ItemFormScreen({
+  route,
+}: RootScreenProps<'ItemForm'>): ReactElement {
+  const { t } = useTranslation();
+  const itemId = route.params?.itemId;
+  const form = useItemForm(itemId);
+  const { fields, itemState } = form;
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const nameRef = useRef<TextInput>(null);
+  const cooldownRef = useRef<TextInput>(null);
+  const costRef = useRef<TextInput>(null);
+  const costHintKey =
+    itemState && fields.isCostChanged ? 'changedHint' : 'hint';
+
+  function submitForm(): void {
+    setIsSubmitted(true);
+    if (fields.input !== null) {
+      Keyboard.dismiss();
+      form.saveItem(fields.input);
+    } else if (!fields.nameResult.isValid) {
+      nameRef.current?.focus();
+    } else if (!fields.cooldown.result.isValid) {
+      cooldownRef.current?.focus();
+    } else {
+      costRef.current?.focus();
+    }
+  }
+
+  return (
+    <Screen
+      leading="close"
+      title={t(
+        itemId === undefined ? 'itemForm.addTitle' : 'itemForm.editTitle',
+      )}
+      maxWidth="form"
+      contentStyle={styles.content}
+      footer={
+        <Button
+          label={t(
+            form.isDeletedElsewhere ? 'itemForm.saveAsNew' : 'common.save',
+          )}
+          onPress={submitForm}
+        />
+      }
+    >
+      {form.isDeletedElsewhere && (
+        <Banner
+          icon="cloud-alert-outline"
+          message={t('itemForm.deletedElsewhere')}
+        />
+      )}
+      <EmojiField
+        emoji={fields.emoji}
+        onChange={emoji => fields.updateFields({ emoji })}
+      />
+      <NameField
+        ref={nameRef}
+        value={fields.name}
+        result={fields.nameResult}
+        isEmptyErrorHidden={!isSubmitted}
+        onChangeText={name => fields.updateFields({ name })}
+      />
+      <ChoiceChips<Category>
+        label={t('itemForm.category')}
+        options={SELECTABLE_CATEGORIES.map(value => ({
+          value,
+          label: t(`common.categories.${value}`),
+        }))}
+        value={fields.category}
+        onChange={category => fields.updateFields({ category })}
+      />
+      <CooldownField
+        ref={cooldownRef}
+        input={fields.cooldown}
+        isEmptyErrorHidden={!isSubmitted}
+      />
+      {itemState && fields.cooldown.result.isValid && (
+        <RunningCooldownBanner
+          itemState={itemState}
+          newSeconds={fields.cooldown.result.value}
+        />
+      )}
+      <CostField
+        ref={costRef}
+        label={t('itemForm.cost.label')}
+        input={fields.cost}
+        isEmptyErrorHidden={!isSubmitted}
+        formatHint={amount => t(`itemForm.cost.${costHintKey}`, { amount })}
+      />
+      {itemState && (
+        <DeleteItemButton
+          name={itemState.item.name}
+          onDelete={form.removeItem}
+        />
+      )}
+      <DiscardGuard isEnabled={form.hasUnsavedChanges} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { TextField } from '../../../components/TextField';
+import { getGroupEmoji, type EmojiGroupId } from '../emoji/emojiCatalog';
+import { searchEmoji } from '../emoji/searchEmoji';
+import { EmojiGrid } from './EmojiGrid';
+import { EmojiGroupTabs } from './EmojiGroupTabs';
+import { styles } from './EmojiPicker.styles';
+
+interface EmojiPickerProps {
+  readonly selectedEmoji: string;
+  onSelect(emoji: string): void;
+}
+
+export function EmojiPicker({
+  selectedEmoji,
+  onSelect,
+}: EmojiPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [groupId, setGroupId] = useState<EmojiGroupId>('suggested');
+  const [queryText, setQueryText] = useState('');
+  const query = useDeferredValue(queryText.trim());
+  const isSearching = query !== '';
+  const entries = useMemo(
+    () => (query === '' ? getGroupEmoji(groupId) : searchEmoji(query)),
+    [query, groupId],
+  );
+
+  return (
+    <>
+      <View style={styles.search}>
+        <TextField
+          isLabelHidden
+          icon="magnify"
+          label={t('itemForm.emoji.search')}
+          placeholder={t('itemForm.emoji.search')}
+          value={queryText}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          clearButtonMode="while-editing"
+          onChangeText={setQueryText}
+        />
+      </View>
+      {!isSearching && (
+        <EmojiGroupTabs selectedId={groupId} onSelect={setGroupId} />
+      )}
+      <EmojiGrid
+        title={
+          isSearching
+            ? t('itemForm.emoji.results', { count: entries.length })
+            : t(`itemForm.emoji.groups.${groupId}`)
+        }
+        entries={entries}
+        selectedEmoji={selectedEmoji}
+        onSelect={onSelect}
+      />
+    </>
+  );
+}

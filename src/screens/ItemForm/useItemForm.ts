@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ItemInput } from '../../engine/records';
+import type { ItemState } from '../../engine/replay';
+import { useAddItem } from '../../hooks/useAddItem';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useCommand } from '../../hooks/useCommand';
+import { useNotice } from '../../hooks/useNotice';
+import type { RootNavigation } from '../../navigation/types';
+import { deleteItem, editItem } from '../../store/commands/itemCommands';
+import { selectSettings } from '../../store/selectors/dataSelectors';
+import { selectItemState } from '../../store/selectors/itemSelectors';
+import { useItemFields, type ItemFields } from './useItemFields';
+
+interface ItemForm {
+  readonly fields: ItemFields;
+  /** Undefined for a new item and once the item is deleted. */
+  readonly itemState: ItemState | undefined;
+  readonly isDeletedElsewhere: boolean;
+  readonly hasUnsavedChanges: boolean;
+  saveItem(input: ItemInput): void;
+  removeItem(): void;
+}
+
+export function useItemForm(itemId: string | undefined): ItemForm {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const runCommand = useCommand();
+  const tryAddItem = useAddItem();
+  const showNotice = useNotice();
+  const [status, setStatus] = useState<'editing' | 'saved' | 'deleted'>(
+    'editing',
+  );
+  const isEditing = status === 'editing';
+
+  const settings = useAppSelector(selectSettings);
+  const itemState = useAppSelector(state =>
+    itemId === undefined ? undefined : selectItemState(state, itemId),
+  );
+  // Keeps the fields filled if sync deletes the item while the form is open.
+  const [lastItemState, setLastItemState] = useState(itemState);
+  if (itemState !== undefined && itemState !== lastItemState) {
+    setLastItemState(itemState);
+  }
+  const fields = useItemFields(
+    lastItemState,
+    itemState?.item.currency ?? settings.currency,
+  );
+
+  // Navigates after the render in which `hasUnsavedChanges` has released the discard guard.
+  useEffect(() => {
+    if (status === 'saved') {
+      navigation.goBack();
+    } else if (status === 'deleted') {
+      navigation.popToTop();
+    }
+  }, [status, navigation]);
+
+  return {
+    fields,
+    itemState,
+    isDeletedElsewhere:
+      isEditing && itemId !== undefined && itemState === undefined,
+    hasUnsavedChanges: isEditing && fields.hasChanges,
+    saveItem(input: ItemInput): void {
+      if (!isEditing) {
+        return;
+      }
+      const isStored = itemState
+        ? runCommand(editItem(itemState.item.id, input)).ok
+        : tryAddItem(input);
+      if (isStored) {
+        setStatus('saved');
+      }
+    },
+    removeItem(): void {
+      if (itemState && runCommand(deleteItem(itemState.item.id)).ok) {
+        const { name } = itemState.item;
+        showNotice({ message: t('itemForm.delete.done', { name }) });
+        setStatus('deleted');
+      }
+    },
+  };
+}
