@@ -41,6 +41,8 @@ export default defineConfig(({ mode }) => {
     build: {
       outDir: `${cacheDirectory}/build`,
       emptyOutDir: true,
+      // Older targets rewrite light-dark() into CSS that ignores the chosen theme.
+      cssTarget: 'chrome123',
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
     },

@@ -1,5 +1,5 @@
 import type { Reminder } from '../../src/engine/reminder';
-import type { createRuntime } from '../../src/runtime/createRuntime';
+import type { Runtime } from '../../src/runtime/createRuntime';
 import type { Services } from '../../src/services/Services';
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { FakeCloud } from '../fakes/FakeCloud';
@@ -12,7 +12,7 @@ export type BrowserServices = Omit<FakeServices, 'files'> &
 /** The handle through which the panel and browser tests control one running app. */
 export interface Device {
   readonly services: BrowserServices;
-  readonly runtime: ReturnType<typeof createRuntime>;
+  readonly runtime: Runtime;
   /** The pending reminders, soonest first. */
   reminders(): Pick<Reminder, 'itemId' | 'kind' | 'fireAt'>[];
   advanceTime(durationMs: number): void;

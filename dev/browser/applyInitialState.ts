@@ -22,7 +22,7 @@ export async function installSample(
   );
   const runtime = createRuntime(services);
   await runtime.start();
-  await runtime.store.dispatch(restoreRecords(records));
+  runtime.store.dispatch(restoreRecords(records));
   await runtime.reconcile();
   runtime.stop();
 }

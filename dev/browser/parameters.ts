@@ -14,7 +14,7 @@ const parametersSchema = v.object({
   secondPhone: flagSchema,
   tier: v.optional(v.picklist(TIERS)),
   sample: v.optional(v.picklist(SAMPLE_NAMES)),
-  notifications: v.optional(v.picklist(['notAsked', 'granted', 'denied'])),
+  notifications: v.optional(v.picklist(['granted', 'denied'])),
   currency: v.optional(
     v.pipe(v.string(), v.toUpperCase(), v.regex(/^[A-Z]{3}$/)),
     'USD',
