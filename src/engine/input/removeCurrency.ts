@@ -34,7 +34,7 @@ export function removeCurrency(text: string, localSymbol: string): string {
   const withoutLocalSymbol = /^\p{Sc}$/u.test(localSymbol)
     ? text
     : text.replace(/\D+/g, affix =>
-        affix.trim() === localSymbol ? PLACEHOLDER : affix,
+        affix.trim() === localSymbol ? ` ${PLACEHOLDER} ` : affix,
       );
   return (
     withoutLocalSymbol
