@@ -80,9 +80,14 @@ const LOCAL_TIME_SYNTAX = [
   'NewExpression[callee.name="Date"][arguments.length>1]',
 ];
 
+const typescriptConfig = reactNativeConfig.find(
+  config => config.plugins?.['@typescript-eslint'],
+);
+
 module.exports = [
   { ignores: ['android/', 'ios/', 'vendor/', 'coverage/', 'build/'] },
   ...reactNativeConfig,
+  { ...typescriptConfig, files: ['**/*.mts'] },
   {
     // The project has no Flow code, and these rules do not load in ESLint 9.
     files: ['**/*.js'],
@@ -108,7 +113,7 @@ module.exports = [
     },
   },
   {
-    files: [...SOURCE_FILES, 'dev/**/*.{ts,tsx}', 'scripts/**/*.ts'],
+    files: [...SOURCE_FILES, 'dev/**/*.{ts,tsx,mts}', 'scripts/**/*.ts'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': [
         'error',
