@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { useTheme, type ColorName, type TextVariant } from '../theme';
+import { styles } from './AppText.styles';
+
+/** Headings grow less than body text, as the system's own do. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  headline: 1.75,
+  title: 2,
+};
+
+interface AppTextProps extends TextProps {
+  readonly variant?: TextVariant;
+  readonly color?: ColorName;
+  readonly isCentered?: boolean;
+  /** Equal-width digits, for money and time. */
+  readonly isTabular?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  isTabular = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...textProps}
+      style={[
+        styles[variant],
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        { color: colors[color] },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { useLayout } from '../../hooks/useLayout';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { styles } from './SheetContent.styles';
+
+export interface SheetContentProps {
+  readonly isOpen: boolean;
+  /** Also the sheet's accessible name. */
+  readonly title: string;
+  /** For content that shows the title itself. */
+  readonly isTitleHidden?: boolean;
+  /** False gives a full-height sheet whose child is a list that scrolls, and pads, itself. */
+  readonly isScrollable?: boolean;
+  /** Buttons that stay above the keyboard. At large text sizes they scroll with the content. */
+  readonly footer?: ReactNode;
+  readonly children?: ReactNode;
+  /** Asks to close: the close button, the scrim, a drag, Escape or Back. */
+  onClose(): void;
+}
+
+function LiveSheetContent({
+  title,
+  isTitleHidden = false,
+  isScrollable = true,
+  footer,
+  children,
+  dragGesture,
+  onClose,
+}: SheetContentProps & { readonly dragGesture: PanGesture }): ReactElement {
+  const { t } = useTranslation();
+  const { isLargeText } = useLayout();
+  const isAllScrolling = isLargeText && isScrollable;
+  const heading = !isTitleHidden && (
+    <AppText role="heading" variant="title">
+      {title}
+    </AppText>
+  );
+  const buttons = Boolean(footer) && (
+    <View style={styles.buttons}>{footer}</View>
+  );
+
+  return (
+    <>
+      <GestureDetector gesture={dragGesture}>
+        <View
+          collapsable={false}
+          style={[styles.header, isTitleHidden && styles.overlappingHeader]}
+        >
+          <View style={styles.title}>{!isAllScrolling && heading}</View>
+          <IconButton
+            icon="close"
+            color="textSecondary"
+            accessibilityLabel={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+      </GestureDetector>
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {isAllScrolling && heading}
+          {children}
+          {isAllScrolling && buttons}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {!isAllScrolling && buttons && (
+        <View style={styles.content}>{buttons}</View>
+      )}
+    </>
+  );
+}
+
+/** Ignores new props while closing, so that the sheet leaves looking as it did when open. */
+export const SheetContent = memo(
+  LiveSheetContent,
+  (_previous, next) => !next.isOpen,
+);

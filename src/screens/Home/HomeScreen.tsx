@@ -1,0 +1,62 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import type { Item } from '../../engine/records';
+import { useLayout } from '../../hooks/useLayout';
+import { AddButton } from './components/AddButton';
+import { EmptyHome } from './components/EmptyHome';
+import { HeldUsePrompt } from './components/HeldUsePrompt';
+import { ItemMenu } from './components/ItemMenu';
+import { ItemSections } from './components/ItemSections';
+import { SavingsCard } from './components/SavingsCard';
+import { CorruptionNotice } from './components/CorruptionNotice';
+import { styles } from './HomeScreen.styles';
+import { useHome } from './useHome';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isWide } = useLayout();
+  const { hasItems, hasCorruptionNotice, heldUse, sections, figures } =
+    useHome();
+  const [menuItem, setMenuItem] = useState<Item | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+
+  const openItemForm = (): void => navigation.navigate('ItemForm', {});
+  const hasFloatingButton = hasItems && !isWide;
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      scrollRef={scrollRef}
+      headerActions={
+        hasItems &&
+        isWide && (
+          <Button
+            label={t('home.addItem')}
+            icon="plus"
+            onPress={openItemForm}
+          />
+        )
+      }
+      floatingAction={hasFloatingButton && <AddButton onPress={openItemForm} />}
+      contentStyle={hasFloatingButton && styles.contentAboveAddButton}
+    >
+      {hasCorruptionNotice && <CorruptionNotice />}
+      {heldUse && <HeldUsePrompt key={heldUse.id} heldUse={heldUse} />}
+      {hasItems ? (
+        <>
+          <SavingsCard {...figures} />
+          <ItemSections sections={sections} onOpenMenu={setMenuItem} />
+        </>
+      ) : (
+        <EmptyHome />
+      )}
+      <ItemMenu item={menuItem} onClose={() => setMenuItem(null)} />
+    </Screen>
+  );
+}

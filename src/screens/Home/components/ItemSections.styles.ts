@@ -1,0 +1,15 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(
+  ({ borderWidth, colors, radius, spacing }) => ({
+    columns: { flexDirection: 'row', gap: spacing.lg },
+    column: { flex: 1 },
+    cells: { gap: spacing.sm },
+    emptyMessage: {
+      padding: spacing.md,
+      borderWidth: borderWidth.thin,
+      borderColor: colors.track,
+      borderRadius: radius.card,
+    },
+  }),
+);

@@ -1,0 +1,114 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+  FadeIn,
+  LayoutAnimationConfig,
+  LinearTransition,
+} from 'react-native-reanimated';
+import { AppText } from '../../../components/AppText';
+import { SectionLabel } from '../../../components/SectionLabel';
+import type { Item } from '../../../engine/records';
+import type { Sections } from '../../../engine/sections';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useLayout } from '../../../hooks/useLayout';
+import { useReducedMotion } from '../../../hooks/useReducedMotion';
+import { tokens } from '../../../theme';
+import { ItemRow } from './ItemRow';
+import { useStyles } from './ItemSections.styles';
+
+/** The window widths from which a row has room for its status beside its name. */
+const MIN_INLINE_WIDTH = 360;
+const MIN_TWO_COLUMN_INLINE_WIDTH = 880;
+
+const SECTION_ICONS = {
+  ready: { icon: 'check-circle', iconColor: 'success' },
+  cooling: { icon: 'snowflake', iconColor: 'accent' },
+} as const;
+
+const CELL_ANIMATIONS = {
+  layout: LinearTransition.duration(tokens.duration.glide),
+  entering: FadeIn.duration(tokens.duration.glide),
+};
+
+interface ItemSectionsProps {
+  readonly sections: Sections;
+  onOpenMenu(item: Item): void;
+}
+
+export const ItemSections = memo(function ItemSectionsView({
+  sections,
+  onOpenMenu,
+}: ItemSectionsProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const isNarrow =
+    useWindowDimensions().width <
+    (isWide ? MIN_TWO_COLUMN_INLINE_WIDTH : MIN_INLINE_WIDTH);
+  const { formatCount } = useFormatter();
+  const animations = useReducedMotion() ? undefined : CELL_ANIMATIONS;
+
+  function renderCell(key: string, content: ReactElement): ReactElement {
+    return (
+      <Animated.View key={key} {...animations}>
+        {content}
+      </Animated.View>
+    );
+  }
+
+  function renderSection(name: keyof Sections): ReactElement[] {
+    const itemStates = sections[name];
+    const heading = (
+      <SectionLabel
+        {...SECTION_ICONS[name]}
+        label={t(`common.${name}`)}
+        detail={formatCount(itemStates.length)}
+      />
+    );
+    const rows = itemStates.map(itemState =>
+      renderCell(
+        itemState.item.id,
+        <ItemRow
+          itemState={itemState}
+          isNarrow={isNarrow}
+          onOpenMenu={onOpenMenu}
+        />,
+      ),
+    );
+    const emptyRow = renderCell(
+      `${name}-empty`,
+      <AppText
+        variant="small"
+        color="textSecondary"
+        style={styles.emptyMessage}
+      >
+        {t(`home.emptySection.${name}`)}
+      </AppText>,
+    );
+    return [
+      renderCell(name, heading),
+      ...(rows.length > 0 ? rows : [emptyRow]),
+    ];
+  }
+
+  // In one column all cells are siblings, so a row that changes section moves instead of remounting.
+  return (
+    <LayoutAnimationConfig skipEntering>
+      {isWide ? (
+        <View style={styles.columns}>
+          <View style={[styles.cells, styles.column]}>
+            {renderSection('ready')}
+          </View>
+          <View style={[styles.cells, styles.column]}>
+            {renderSection('cooling')}
+          </View>
+        </View>
+      ) : (
+        <View style={styles.cells}>
+          {[...renderSection('ready'), ...renderSection('cooling')]}
+        </View>
+      )}
+    </LayoutAnimationConfig>
+  );
+});
