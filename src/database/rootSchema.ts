@@ -24,8 +24,18 @@ const deviceStateSchema = v.object({
     cursor: v.nullable(v.string()),
     accountId: v.nullable(v.string()),
     lastSyncedAt: v.nullable(v.number()),
-    /** The cloud asked for no request before this time. */
-    retryAt: v.nullable(v.number()),
+    /** The `PAYLOAD_VERSION` that read the cloud up to `cursor`. */
+    payloadVersion: v.number(),
+    skippedRecords: v.pipe(
+      v.array(v.object({ key: v.string(), updatedAt: v.number() })),
+      v.readonly(),
+    ),
+    /** The cloud asked for no request within this range. */
+    backoff: v.nullable(v.object({ start: v.number(), end: v.number() })),
+    /** Set by "Delete all data" until a pull has extended it to the whole cloud. */
+    deletedAllAt: v.nullable(v.number()),
+    /** Sync turned itself off, possibly in the background with nobody to tell. */
+    wasCloudDataDeleted: v.boolean(),
   }),
   heldUses: v.pipe(v.array(watchTapSchema), v.readonly()),
   /** Corrupt values stay under their keys until the user deletes all data. */
@@ -50,6 +60,7 @@ export const rootSchema = v.object({
 /** What stays on this device: never synced and never in a backup file. */
 export type DeviceState = Readonly<v.InferOutput<typeof deviceStateSchema>>;
 export type Settings = Readonly<DeviceState['settings']>;
+export type SyncState = Readonly<DeviceState['sync']>;
 export type LedgerIndex = [
   itemId: string,
   headChunkId: number,

@@ -6,6 +6,10 @@ import { selectStorageStatus } from '../store/selectors/dataSelectors';
 import type { AppStore } from '../store/types';
 import { createSerialTask } from './createSerialTask';
 import { startReconciler, type Reconciler } from './startReconciler';
+import {
+  startSyncScheduler,
+  type SyncScheduler,
+} from './sync/startSyncScheduler';
 
 /** The app without its screens. Background tasks run the same instance as the open app. */
 export interface Runtime {
@@ -18,12 +22,15 @@ export interface Runtime {
   start(): Promise<void>;
   /** Updates the watch inbox, reminders and snapshots. Does nothing until storage is open. */
   reconcile(): Promise<void>;
+  /** Syncs now if sync is on, then reconciles what arrived. Never rejects. */
+  sync(): Promise<void>;
   stop(): void;
 }
 
 export function createRuntime(services: Services): Runtime {
   const store = createAppStore(services);
   let reconciler: Reconciler | null = null;
+  let syncScheduler: SyncScheduler | null = null;
 
   const openStorage = createSerialTask(async () => {
     if (reconciler !== null) {
@@ -32,6 +39,7 @@ export function createRuntime(services: Services): Runtime {
     await store.dispatch(loadData());
     if (selectStorageStatus(store.getState()) === 'ready') {
       reconciler = startReconciler(store, services);
+      syncScheduler = startSyncScheduler(store, services);
     }
   });
 
@@ -50,10 +58,15 @@ export function createRuntime(services: Services): Runtime {
     await reconciler?.reconcile();
   }
 
+  async function sync(): Promise<void> {
+    await syncScheduler?.sync();
+    await reconciler?.flushChanges();
+  }
+
   async function start(): Promise<void> {
     await openStorage();
     await Promise.all([reconcile(), checkEntitlement()]);
-    await reconciler?.flushChanges();
+    await sync();
   }
 
   const subscriptions = [
@@ -68,7 +81,8 @@ export function createRuntime(services: Services): Runtime {
   function stop(): void {
     subscriptions.forEach(unsubscribe => unsubscribe());
     reconciler?.stop();
+    syncScheduler?.stop();
   }
 
-  return { store, services, start, reconcile, stop };
+  return { store, services, start, reconcile, sync, stop };
 }

@@ -3,6 +3,7 @@ import { DataRepository } from '../repositories/DataRepository';
 import type { Services } from '../services/Services';
 import { dataSlice } from './slices/dataSlice';
 import { createEnvironmentReducer } from './slices/environmentSlice';
+import { syncSlice } from './slices/syncSlice';
 import type { AppStore, CommandContext } from './types';
 
 export function createAppStore(services: Services): AppStore {
@@ -21,6 +22,7 @@ export function createAppStore(services: Services): AppStore {
         notificationPermission: 'notAsked',
         exactAlarmPermission: 'notApplicable',
       }),
+      sync: syncSlice.reducer,
     },
     // Both development checks traverse every log on every action.
     middleware: getDefaultMiddleware =>

@@ -8,10 +8,12 @@ import type { DataRepository } from '../repositories/DataRepository';
 import type { Services } from '../services/Services';
 import type { DataState } from './slices/dataSlice';
 import type { Environment } from './slices/environmentSlice';
+import type { SyncActivity } from './slices/syncSlice';
 
 export interface RootState {
   readonly data: DataState;
   readonly environment: Environment;
+  readonly sync: SyncActivity;
 }
 
 export interface CommandContext {

@@ -49,7 +49,7 @@ function clearData({ ledgers, device }: AppData, now: Timestamp): AppData {
   if (device.settings.syncEnabled) {
     return {
       ledgers: ledgers.map(ledger => applyItemDeletion(ledger, now)),
-      device: clearedDevice,
+      device: { ...clearedDevice, sync: { ...device.sync, deletedAllAt: now } },
     };
   }
   const sync = {
