@@ -95,7 +95,7 @@
             <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_medium_info" />
         </receiver>
 
-        <!-- Exported for Google Play services. The base class rejects any other caller. -->
+        <!-- Exported so that Google Play services can bind it. -->
         <service android:name=".watch.WatchListenerService" android:exported="true">
             <intent-filter>
                 <action android:name="com.google.android.gms.wearable.DATA_CHANGED" />

@@ -22,14 +22,14 @@
         <item name="android:maxLines">1</item>
     </style>
 
-    <style name="BideWidgetText.Title">
+    <style name="BideWidgetText.Title" parent="@style/BideWidgetText">
         <item name="android:fontFeatureSettings">tnum</item>
         <item name="android:textColor">@color/text</item>
         <item name="android:textSize">18sp</item>
         <item name="android:textStyle">bold</item>
     </style>
 
-    <style name="BideWidgetText.Caption">
+    <style name="BideWidgetText.Caption" parent="@style/BideWidgetText">
         <item name="android:textColor">@color/text_secondary</item>
         <item name="android:textSize">14sp</item>
     </style>
