@@ -8,13 +8,14 @@ import {
   type PurchaseResult,
 } from '../../services/Billing';
 import type { Unsubscribe } from '../../services/Subscribable';
+import { readNativeFailure } from '../ios/nativeFailure';
 import type {
   PlayOffer,
   PlayPurchase,
   PlayReplacement,
   Spec,
 } from '../specs/NativePlayBillingAndroid';
-import { getResponseName, rethrowAsBillingError } from './playErrors';
+import { rethrowAsBillingError } from './playErrors';
 import {
   deriveEntitlement,
   findReplacement,
@@ -116,15 +117,15 @@ export function createPlayBilling(nativeModule: Spec): Billing {
     error: unknown,
     tier: PaidTier,
   ): Promise<PurchaseResult> {
-    const responseName = getResponseName(error);
-    if (responseName === 'USER_CANCELED') {
+    const { code, message } = readNativeFailure(error);
+    if (code === 'USER_CANCELED') {
       return { status: 'cancelled' };
     }
-    if (responseName === 'BILLING_UNAVAILABLE') {
+    if (code === 'BILLING_UNAVAILABLE') {
       // The queries before the flow succeeded, so here it means a declined payment.
-      throw new BillingError('refused', String(error));
+      throw new BillingError('refused', message);
     }
-    if (responseName === 'ITEM_ALREADY_OWNED') {
+    if (code === 'ITEM_ALREADY_OWNED') {
       // Play's purchase cache was stale, and this response refreshes it.
       const entitlement = await getEntitlement();
       if (entitlement.tier === tier) {

@@ -1,7 +1,8 @@
 import { BillingError, type BillingErrorCode } from '../../services/Billing';
+import { readNativeFailure } from '../ios/nativeFailure';
 
 /** By Play's response name. Any other failure is `refused`. */
-const ERROR_CODES: ReadonlyMap<unknown, BillingErrorCode> = new Map([
+const ERROR_CODES: ReadonlyMap<string, BillingErrorCode> = new Map([
   ['BILLING_UNAVAILABLE', 'unavailable'],
   ['FEATURE_NOT_SUPPORTED', 'unavailable'],
   ['ERROR', 'unreachable'],
@@ -10,11 +11,7 @@ const ERROR_CODES: ReadonlyMap<unknown, BillingErrorCode> = new Map([
   ['SERVICE_UNAVAILABLE', 'unreachable'],
 ]);
 
-export function getResponseName(error: unknown): unknown {
-  return error instanceof Error && 'code' in error ? error.code : undefined;
-}
-
 export function rethrowAsBillingError(error: unknown): never {
-  const code = ERROR_CODES.get(getResponseName(error)) ?? 'refused';
-  throw new BillingError(code, String(error));
+  const { code, message } = readNativeFailure(error);
+  throw new BillingError(ERROR_CODES.get(code) ?? 'refused', message);
 }
