@@ -25,7 +25,7 @@ interface CostFieldProps {
 
 /** Shows under the field either the parsed amount or the cause of the error. */
 export function CostField({
-  input: { text, currency, format, result, setText },
+  input: { text, currency, format, result, isPrefilled, setText },
   isEmptyErrorHidden = false,
   formatHint,
   ...fieldProps
@@ -62,7 +62,7 @@ export function CostField({
       inputMode={format.fractionDigits === 0 ? 'numeric' : 'decimal'}
       enterKeyHint="done"
       autoComplete="off"
-      selectTextOnFocus
+      selectTextOnFocus={isPrefilled}
       onChangeText={setText}
     />
   );

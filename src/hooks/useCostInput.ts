@@ -9,6 +9,7 @@ export interface CostInput {
   readonly currency: string;
   readonly format: CostFormat;
   readonly result: CostResult;
+  readonly isPrefilled: boolean;
   setText(text: string): void;
 }
 
@@ -28,5 +29,12 @@ export function useCostInput(
       ? ''
       : formatEditableAmount({ amount: defaultAmount, currency });
   const text = editedText ?? defaultText;
-  return { text, currency, format, result: parseCost(text, format), setText };
+  return {
+    text,
+    currency,
+    format,
+    result: parseCost(text, format),
+    isPrefilled: defaultAmount !== null,
+    setText,
+  };
 }

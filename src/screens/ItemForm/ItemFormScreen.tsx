@@ -12,9 +12,9 @@ import { CooldownField } from './components/CooldownField';
 import { DeleteItemButton } from './components/DeleteItemButton';
 import { DiscardGuard } from './components/DiscardGuard';
 import { EmojiField } from './components/EmojiField';
+import { FormScrollView } from './components/FormScrollView';
 import { NameField } from './components/NameField';
 import { RunningCooldownBanner } from './components/RunningCooldownBanner';
-import { styles } from './ItemFormScreen.styles';
 import { useItemForm } from './useItemForm';
 
 export function ItemFormScreen({
@@ -52,7 +52,15 @@ export function ItemFormScreen({
         itemId === undefined ? 'itemForm.addTitle' : 'itemForm.editTitle',
       )}
       maxWidth="form"
-      contentStyle={styles.content}
+      isScrollable={false}
+      headerActions={
+        itemState && (
+          <DeleteItemButton
+            name={itemState.item.name}
+            onDelete={form.removeItem}
+          />
+        )
+      }
       footer={
         <Button
           label={t(
@@ -62,56 +70,52 @@ export function ItemFormScreen({
         />
       }
     >
-      {form.isDeletedElsewhere && (
-        <Banner
-          icon="cloud-alert-outline"
-          message={t('itemForm.deletedElsewhere')}
+      <FormScrollView inputRefs={[cooldownRef, costRef]}>
+        {form.isDeletedElsewhere && (
+          <Banner
+            icon="cloud-alert-outline"
+            message={t('itemForm.deletedElsewhere')}
+          />
+        )}
+        <EmojiField
+          emoji={fields.emoji}
+          onChange={emoji => fields.updateFields({ emoji })}
         />
-      )}
-      <EmojiField
-        emoji={fields.emoji}
-        onChange={emoji => fields.updateFields({ emoji })}
-      />
-      <NameField
-        ref={nameRef}
-        value={fields.name}
-        result={fields.nameResult}
-        isEmptyErrorHidden={!isSubmitted}
-        onChangeText={name => fields.updateFields({ name })}
-      />
-      <ChoiceChips<Category>
-        label={t('itemForm.category')}
-        options={SELECTABLE_CATEGORIES.map(value => ({
-          value,
-          label: t(`common.categories.${value}`),
-        }))}
-        value={fields.category}
-        onChange={category => fields.updateFields({ category })}
-      />
-      <CooldownField
-        ref={cooldownRef}
-        input={fields.cooldown}
-        isEmptyErrorHidden={!isSubmitted}
-      />
-      {itemState && fields.cooldown.result.isValid && (
-        <RunningCooldownBanner
-          itemState={itemState}
-          newSeconds={fields.cooldown.result.value}
+        <NameField
+          ref={nameRef}
+          value={fields.name}
+          result={fields.nameResult}
+          isEmptyErrorHidden={!isSubmitted}
+          onChangeText={name => fields.updateFields({ name })}
         />
-      )}
-      <CostField
-        ref={costRef}
-        label={t('itemForm.cost.label')}
-        input={fields.cost}
-        isEmptyErrorHidden={!isSubmitted}
-        formatHint={amount => t(`itemForm.cost.${costHintKey}`, { amount })}
-      />
-      {itemState && (
-        <DeleteItemButton
-          name={itemState.item.name}
-          onDelete={form.removeItem}
+        <ChoiceChips<Category>
+          label={t('itemForm.category')}
+          options={SELECTABLE_CATEGORIES.map(value => ({
+            value,
+            label: t(`common.categories.${value}`),
+          }))}
+          value={fields.category}
+          onChange={category => fields.updateFields({ category })}
         />
-      )}
+        <CooldownField
+          ref={cooldownRef}
+          input={fields.cooldown}
+          isEmptyErrorHidden={!isSubmitted}
+        />
+        {itemState && fields.cooldown.result.isValid && (
+          <RunningCooldownBanner
+            itemState={itemState}
+            newSeconds={fields.cooldown.result.value}
+          />
+        )}
+        <CostField
+          ref={costRef}
+          label={t('itemForm.cost.label')}
+          input={fields.cost}
+          isEmptyErrorHidden={!isSubmitted}
+          formatHint={amount => t(`itemForm.cost.${costHintKey}`, { amount })}
+        />
+      </FormScrollView>
       <DiscardGuard isEnabled={form.hasUnsavedChanges} />
     </Screen>
   );

@@ -6,6 +6,7 @@ import type { ItemState } from '../../engine/replay';
 import { useAddItem } from '../../hooks/useAddItem';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCommand } from '../../hooks/useCommand';
+import { useLastDefined } from '../../hooks/useLastDefined';
 import { useNotice } from '../../hooks/useNotice';
 import type { RootNavigation } from '../../navigation/types';
 import { deleteItem, editItem } from '../../store/commands/itemCommands';
@@ -39,10 +40,7 @@ export function useItemForm(itemId: string | undefined): ItemForm {
     itemId === undefined ? undefined : selectItemState(state, itemId),
   );
   // Keeps the fields filled if sync deletes the item while the form is open.
-  const [lastItemState, setLastItemState] = useState(itemState);
-  if (itemState !== undefined && itemState !== lastItemState) {
-    setLastItemState(itemState);
-  }
+  const lastItemState = useLastDefined(itemState);
   const fields = useItemFields(
     lastItemState,
     itemState?.item.currency ?? settings.currency,

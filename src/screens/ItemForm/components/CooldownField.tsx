@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ChoiceChips } from '../../../components/ChoiceChips';
@@ -32,6 +32,11 @@ export function CooldownField({
     choice === 'custom' ? customLength : getCooldownLength(choice);
   const error = getVisibleError(result, isEmptyErrorHidden);
 
+  function selectChoice(selectedChoice: CooldownChoice): void {
+    Keyboard.dismiss();
+    setChoice(selectedChoice);
+  }
+
   return (
     <View style={styles.field}>
       <ChoiceChips<CooldownChoice>
@@ -44,7 +49,7 @@ export function CooldownField({
           { value: 'custom', label: t('itemForm.cooldown.custom') },
         ]}
         value={choice}
-        onChange={setChoice}
+        onChange={selectChoice}
       />
       {choice === 'custom' && (
         <Card style={styles.customLength}>

@@ -25,7 +25,7 @@ export function DeleteItemButton({
       <Button
         label={t('common.delete')}
         variant="dangerText"
-        icon="trash-can-outline"
+        isCompact
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog

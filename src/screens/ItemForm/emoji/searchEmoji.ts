@@ -13,6 +13,7 @@ interface IndexEntry {
 }
 
 const MAX_QUERY_LENGTH = 60;
+const WORD_SUFFIXES = ['', 's', 'es'] as const;
 /** Less than one point, so that it only breaks ties. */
 const SUGGESTION_BONUS = 0.5;
 const EMOJI_CHARACTER = /[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u20e3]/u;
@@ -41,8 +42,9 @@ function findTypedEmoji(query: string): EmojiEntry[] {
     .map(emoji => ({ emoji, name: emoji }));
 }
 
+/** Reduces `clothes` to `cloth` and `shoes` to `shoe`, and leaves `dress` unchanged. */
 function removePluralSuffix(word: string): string {
-  return word.replace(/^(\w{2,}[^s])s$/, '$1');
+  return word.replace(/^(\w{5,})es$/, '$1').replace(/^(\w{2,}[^s])s$/, '$1');
 }
 
 /** Returns 0 for no match. Whole words outrank prefixes, and names outrank keywords. */
@@ -53,8 +55,8 @@ function scoreWord(
   if (!allTerms.includes(` ${stem}`)) {
     return 0;
   }
-  const wholeWordMatches = [primaryTerms, allTerms].filter(
-    terms => terms.includes(` ${stem} `) || terms.includes(` ${stem}s `),
+  const wholeWordMatches = [primaryTerms, allTerms].filter(terms =>
+    WORD_SUFFIXES.some(suffix => terms.includes(` ${stem}${suffix} `)),
   );
   return 1 + wholeWordMatches.length;
 }
