@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { EditLogScreen } from '../screens/EditLog/EditLogScreen';
+import { ItemDetailsScreen } from '../screens/ItemDetails/ItemDetailsScreen';
 import { ItemFormScreen } from '../screens/ItemForm/ItemFormScreen';
+import { SavingsScreen } from '../screens/Savings/SavingsScreen';
 import { UseItemScreen } from '../screens/UseItem/UseItemScreen';
 import { createSheetStackNavigator } from './createSheetStackNavigator';
 import { TabNavigator } from './TabNavigator';
@@ -33,6 +36,13 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen
         name="UseItem"
         component={UseItemScreen}
+        options={sheetOptions}
+      />
+      <Stack.Screen name="ItemDetails" component={ItemDetailsScreen} />
+      <Stack.Screen name="Savings" component={SavingsScreen} />
+      <Stack.Screen
+        name="EditLog"
+        component={EditLogScreen}
         options={sheetOptions}
       />
     </Stack.Navigator>

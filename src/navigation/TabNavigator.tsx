@@ -5,6 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import { useLayout } from '../hooks/useLayout';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { StatsScreen } from '../screens/Stats/StatsScreen';
 import { TemplatesScreen } from '../screens/Templates/TemplatesScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -27,6 +28,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Templates" component={TemplatesScreen} />
+      <Tab.Screen name="Stats" component={StatsScreen} />
     </Tab.Navigator>
   );
 }

@@ -5,7 +5,13 @@ import format from './format.json';
 import home from './home.json';
 import input from './input.json';
 import reminders from './reminders.json';
+import editLog from './editLog.json';
+import itemDetails from './itemDetails.json';
+import savings from './savings.json';
+import stats from './stats.json';
+import sync from './sync.json';
 import templates from './templates.json';
+import transfer from './transfer.json';
 import useItem from './useItem.json';
 
 export const en = {
@@ -16,6 +22,12 @@ export const en = {
   home,
   input,
   reminders,
+  editLog,
+  itemDetails,
+  savings,
+  stats,
+  sync,
   templates,
+  transfer,
   useItem,
 };

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { MonthIndex } from '../engine/calendar';
+import type { MonthBounds } from '../engine/history';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useFormatter } from '../hooks/useFormatter';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { styles } from './MonthStepper.styles';
+
+/** The longest month name must fit between the buttons at 320 points. */
+const MAX_LABEL_FONT_SCALE = 1.5;
+
+interface MonthStepperProps {
+  readonly month: MonthIndex;
+  readonly bounds: MonthBounds;
+  onChange(month: MonthIndex): void;
+}
+
+export function MonthStepper({
+  month,
+  bounds,
+  onChange,
+}: MonthStepperProps): ReactElement {
+  const { t } = useTranslation();
+  const label = useFormatter().formatMonthYear(month);
+  useAnnouncement(label);
+  const hasPrevious = month > bounds.firstMonth;
+  const hasNext = month < bounds.lastMonth;
+
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="chevron-left"
+        color={hasPrevious ? 'accent' : 'outline'}
+        accessibilityLabel={t('stats.previousMonth')}
+        isDisabled={!hasPrevious}
+        onPress={() => onChange(month - 1)}
+      />
+      <AppText
+        aria-live="polite"
+        variant="bodyStrong"
+        isCentered
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      <IconButton
+        icon="chevron-right"
+        color={hasNext ? 'accent' : 'outline'}
+        accessibilityLabel={t('stats.nextMonth')}
+        isDisabled={!hasNext}
+        onPress={() => onChange(month + 1)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { MonthIndex } from '../../engine/calendar';
+import type { SavingsTrend } from '../../engine/savingsTrend';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
+import { useTextFit } from '../../hooks/useTextFit';
+import { Card } from '../Card';
+import { BarColumn } from './BarColumn';
+import { BarRow } from './BarRow';
+import { COLUMNS_INSET, styles } from './SavingsChart.styles';
+
+interface SavingsChartProps {
+  readonly trend: SavingsTrend;
+  readonly selectedMonth: MonthIndex;
+  /** True where charts of several currencies stand together. */
+  readonly hasCurrencyInTitle?: boolean;
+  onSelectMonth(month: MonthIndex): void;
+}
+
+/** Columns, or rows where the amounts are too wide for columns. A bar selects its month. */
+export function SavingsChart({
+  trend: { currency, months },
+  selectedMonth,
+  hasCurrencyInTitle = false,
+  onSelectMonth,
+}: SavingsChartProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, formatMonthYear, formatShortMoney, formatShortMonth } =
+    useFormatter();
+  const { isLargeText } = useLayout();
+  const canFitText = useTextFit();
+
+  const title = hasCurrencyInTitle
+    ? t('stats.trend.titleWithCurrency', { currency })
+    : t('stats.trend.title');
+  const maxAmount = Math.max(...months.map(({ amount }) => amount));
+  const hasColumns =
+    !isLargeText &&
+    canFitText(
+      months.map(({ amount }) => formatShortMoney({ amount, currency })),
+      'caption',
+      { count: months.length, inset: COLUMNS_INSET },
+    );
+  const Bar = hasColumns ? BarColumn : BarRow;
+  const formatLabel = hasColumns ? formatShortMonth : formatMonthYear;
+  const formatValue = hasColumns ? formatShortMoney : formatMoney;
+
+  return (
+    <Card title={title}>
+      <View
+        role="radiogroup"
+        aria-label={title}
+        style={hasColumns && styles.columns}
+      >
+        {months.map(({ month, amount }, index) => {
+          const value = formatValue({ amount, currency });
+          return (
+            <Bar
+              key={index}
+              label={formatLabel(month)}
+              value={value}
+              fraction={amount / maxAmount}
+              accessibilityLabel={`${formatMonthYear(month)}, ${value}`}
+              isSelected={month === selectedMonth}
+              onPress={() => onSelectMonth(month)}
+            />
+          );
+        })}
+      </View>
+    </Card>
+  );
+}

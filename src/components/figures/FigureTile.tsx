@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ColorName, TextVariant } from '../../theme';
+import { AccessibleGroup } from '../AccessibleGroup';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { styles } from './FigureTile.styles';
+
+export interface Figure {
+  readonly label: string;
+  /** One line each, such as a total per currency. */
+  readonly values: readonly string[];
+  readonly caption: string;
+  readonly color?: ColorName;
+  onPress?(): void;
+}
+
+interface FigureTileProps extends Figure {
+  readonly variant: TextVariant;
+}
+
+export function FigureTile({
+  label,
+  values,
+  caption,
+  color,
+  variant,
+  onPress,
+}: FigureTileProps): ReactElement {
+  return (
+    <AccessibleGroup
+      label={[label, ...values, caption].join(', ')}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <View style={styles.labelRow}>
+        <AppText variant="overline" color="textSecondary" style={styles.label}>
+          {label}
+        </AppText>
+        {onPress && <Icon name="chevron-right" size="sm" />}
+      </View>
+      <View>
+        {values.map((value, index) => (
+          <AppText key={index} variant={variant} color={color} isTabular>
+            {value}
+          </AppText>
+        ))}
+      </View>
+      <AppText variant="caption" color="textSecondary">
+        {caption}
+      </AppText>
+    </AccessibleGroup>
+  );
+}

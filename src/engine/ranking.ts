@@ -1,0 +1,18 @@
+import type { UseCounts } from './summary';
+
+export function getUseCount({ keptCount, brokenCount }: UseCounts): number {
+  return keptCount + brokenCount;
+}
+
+/** Omits summaries without uses. Most used first, then most kept. */
+export function rankByUseCount<Summary extends UseCounts>(
+  summaries: readonly Summary[],
+): Summary[] {
+  return summaries
+    .filter(summary => getUseCount(summary) > 0)
+    .sort(
+      (left, right) =>
+        getUseCount(right) - getUseCount(left) ||
+        right.keptCount - left.keptCount,
+    );
+}

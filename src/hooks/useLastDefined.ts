@@ -1,0 +1,12 @@
+import { useState } from 'react';
+
+/** Keeps a deleted record on screen while its screen closes. `value` must have a stable identity. */
+export function useLastDefined<Value>(
+  value: Value | undefined,
+): Value | undefined {
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== undefined && value !== lastValue) {
+    setLastValue(value);
+  }
+  return value ?? lastValue;
+}

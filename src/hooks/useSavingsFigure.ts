@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import type { Figure } from '../components/figures/FigureTile';
+import type { PeriodSummary } from '../engine/summary';
+import { useTotalsFormatter } from './useTotalsFormatter';
+
+export function useSavingsFigure({
+  saved,
+  creditCount,
+}: PeriodSummary): Figure {
+  const { t } = useTranslation();
+  const formatTotals = useTotalsFormatter();
+  return {
+    label: t('stats.totals.savings'),
+    values: formatTotals(saved),
+    caption: t('stats.creditCount', { count: creditCount }),
+    color: 'success',
+  };
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Emoji } from '../../../components/Emoji';
+import { ListRow } from '../../../components/ListRow';
+import { UseKindBadge } from '../../../components/UseKindBadge';
+import type { HistoryEntry } from '../../../engine/history';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { selectTodayStart } from '../../../store/selectors/monthSelectors';
+import { tokens } from '../../../theme';
+import { useStyles } from './EntrySummary.styles';
+
+interface EntrySummaryProps {
+  readonly entry: HistoryEntry;
+}
+
+export function EntrySummary({
+  entry: { item, log },
+}: EntrySummaryProps): ReactElement {
+  const styles = useStyles();
+  const { formatDateTime } = useFormatter();
+  const todayStart = useAppSelector(selectTodayStart);
+  return (
+    <View style={styles.summary}>
+      <ListRow
+        accessible
+        title={item.name}
+        subtitle={formatDateTime(log.usedAt, todayStart)}
+        leading={<Emoji emoji={item.emoji} size={tokens.iconSize.lg} />}
+        trailing={<UseKindBadge kind={log.kind} />}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { tokens } from '../../../theme';
+
+const { spacing } = tokens;
+
+export const styles = StyleSheet.create({
+  stack: { gap: spacing.sm },
+  columns: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1 },
+  calendarCard: { padding: spacing.sm },
+});

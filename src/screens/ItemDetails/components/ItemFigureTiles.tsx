@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FigureRow } from '../../../components/figures/FigureRow';
+import type { Figure } from '../../../components/figures/FigureTile';
+import type { ItemFigures } from '../../../engine/itemFigures';
+import { useFormatter } from '../../../hooks/useFormatter';
+
+const STREAK_NAMES = ['current', 'best'] as const;
+
+interface ItemFigureTilesProps {
+  readonly figures: ItemFigures;
+}
+
+export function ItemFigureTiles({
+  figures: { saved, creditCount, streaks, usualWaitMs },
+}: ItemFigureTilesProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatApproximateDuration, formatCount, formatMoney } =
+    useFormatter();
+  const hasUsualWait = usualWaitMs !== null;
+
+  const savedFigure: Figure = {
+    label: t('itemDetails.figures.saved'),
+    values: [formatMoney(saved)],
+    caption: t('stats.creditCount', { count: creditCount }),
+    color: 'success',
+  };
+  const usualWaitFigure: Figure = {
+    label: t('itemDetails.figures.usualWait'),
+    values: [
+      hasUsualWait
+        ? formatApproximateDuration(usualWaitMs)
+        : t('format.noValue'),
+    ],
+    caption: t(
+      hasUsualWait
+        ? 'itemDetails.figures.usualWaitCaption'
+        : 'itemDetails.figures.noUsualWaitCaption',
+    ),
+  };
+  const streakFigures = STREAK_NAMES.map(name => ({
+    label: t(`itemDetails.figures.${name}Streak`),
+    values: [formatCount(streaks[name])],
+    caption: t('itemDetails.figures.streakCaption'),
+  }));
+
+  return (
+    <>
+      <FigureRow variant="title" figures={[savedFigure, usualWaitFigure]} />
+      <FigureRow variant="title" figures={streakFigures} />
+    </>
+  );
+}

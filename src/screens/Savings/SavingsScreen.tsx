@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OverviewLayout } from '../../components/OverviewLayout';
+import { Screen } from '../../components/Screen';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import type { RootScreenProps } from '../../navigation/types';
+import { selectMonthSavings } from '../../store/selectors/statsSelectors';
+import { CreditSections } from './components/CreditSections';
+import { SavingsOverview } from './components/SavingsOverview';
+
+export function SavingsScreen({
+  route,
+  navigation,
+}: RootScreenProps<'Savings'>): ReactElement {
+  const { t } = useTranslation();
+  const savings = useAppSelector(state =>
+    selectMonthSavings(state, route.params.month),
+  );
+  return (
+    <Screen title={t('savings.title')} leading="back" isScrollable={false}>
+      <OverviewLayout
+        overview={
+          <SavingsOverview
+            savings={savings}
+            onChangeMonth={month => navigation.setParams({ month })}
+          />
+        }
+        renderList={header => (
+          <CreditSections
+            month={savings.month}
+            credits={savings.credits}
+            header={header}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
