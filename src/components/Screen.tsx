@@ -64,7 +64,7 @@ export function Screen({
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
-      <View style={[styles.fill, safeArea]}>
+      <View role="main" style={[styles.fill, safeArea]}>
         <View style={column}>
           {leading ? (
             <ModalHeader

@@ -1,4 +1,4 @@
-import { useContext, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -12,14 +12,22 @@ import { Touchable } from '../Touchable';
 import { CurrentNoticeContext } from './NoticeProvider';
 import { styles } from './NoticeSnackbar.styles';
 
+interface NoticeSnackbarProps {
+  /** Skips the notice that was showing at mount, which belongs to the screen underneath. */
+  readonly isInSheet?: boolean;
+}
+
 /** Every screen and sheet has one, and only the topmost shows the current notice. */
-export function NoticeSnackbar(): ReactElement | null {
+export function NoticeSnackbar({
+  isInSheet = false,
+}: NoticeSnackbarProps): ReactElement | null {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
   const notice = useContext(CurrentNoticeContext);
   const setNotice = useRequiredContext(SetNoticeContext, 'NoticeProvider');
   const isCovered = useIsCoveredBySheet();
-  if (notice === null || isCovered) {
+  const [skippedNotice] = useState(isInSheet ? notice : null);
+  if (notice === null || notice === skippedNotice || isCovered) {
     return null;
   }
 

@@ -1,11 +1,19 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { styles } from './SheetContent.styles';
+
+const MIN_PINNED_FOOTER_WINDOW_HEIGHT = 660;
 
 export interface SheetContentProps {
   readonly isOpen: boolean;
@@ -15,7 +23,7 @@ export interface SheetContentProps {
   readonly isTitleHidden?: boolean;
   /** False gives a full-height sheet whose child is a list that scrolls, and pads, itself. */
   readonly isScrollable?: boolean;
-  /** Buttons that stay above the keyboard. At large text sizes they scroll with the content. */
+  /** Buttons that stay above the keyboard. Where room is short they scroll with the content. */
   readonly footer?: ReactNode;
   readonly children?: ReactNode;
   /** Asks to close: the close button, the scrim, a drag, Escape or Back. */
@@ -33,7 +41,16 @@ function LiveSheetContent({
 }: SheetContentProps & { readonly dragGesture: PanGesture }): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
-  const isAllScrolling = isLargeText && isScrollable;
+  const isShortWindow =
+    useWindowDimensions().height < MIN_PINNED_FOOTER_WINDOW_HEIGHT;
+  const isAllScrolling = isScrollable && (isLargeText || isShortWindow);
+
+  // A new title is a new step, which starts at the top.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [title]);
+
   const heading = !isTitleHidden && (
     <AppText role="heading" variant="title">
       {title}
@@ -61,6 +78,7 @@ function LiveSheetContent({
       </GestureDetector>
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}

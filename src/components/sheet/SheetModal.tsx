@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import {
   GestureHandlerRootView,
   type PanGesture,
@@ -7,6 +7,7 @@ import {
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NoticeSnackbar } from '../notice/NoticeSnackbar';
+import { ModalWindow } from './ModalWindow';
 import { useStyles } from './SheetModal.styles';
 import { SheetQueue, useIsFirstInQueue } from './SheetQueue';
 import { useSheetMotion } from './useSheetMotion';
@@ -21,7 +22,7 @@ interface SheetModalProps {
   onClosed(): void;
 }
 
-/** The scrim and the moving panel. `Modal` holds the focus and handles Back and Escape. */
+/** The scrim and the moving panel. */
 export function SheetModal({
   isOpen,
   isCentered,
@@ -46,16 +47,11 @@ export function SheetModal({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={accessibilityLabel}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={[styles.root, !isOpen && styles.closing]}>
-        <SheetQueue>
+    <SheetQueue>
+      <ModalWindow accessibilityLabel={accessibilityLabel} onClose={onClose}>
+        <GestureHandlerRootView
+          style={[styles.root, !isOpen && styles.closing]}
+        >
           <Animated.View
             aria-hidden
             onStartShouldSetResponder={() => true}
@@ -75,7 +71,7 @@ export function SheetModal({
                 isCentered && { paddingBottom: insets.bottom },
               ]}
             >
-              {isOpen && <NoticeSnackbar />}
+              {isOpen && <NoticeSnackbar isInSheet />}
               <Animated.View
                 onAccessibilityEscape={onClose}
                 onLayout={motion.measurePanel}
@@ -91,8 +87,8 @@ export function SheetModal({
               </Animated.View>
             </View>
           </KeyboardAvoidingView>
-        </SheetQueue>
-      </GestureHandlerRootView>
-    </Modal>
+        </GestureHandlerRootView>
+      </ModalWindow>
+    </SheetQueue>
   );
 }

@@ -31,6 +31,17 @@ interface Home {
   readonly figures: MonthFigures;
 }
 
+/** Puts `mainCurrency` first, since the first total is the card's large figure. */
+function orderSavings(totals: readonly Money[], mainCurrency: string): Money[] {
+  if (totals.length === 0) {
+    return [{ amount: 0, currency: mainCurrency }];
+  }
+  return [
+    ...totals.filter(total => total.currency === mainCurrency),
+    ...totals.filter(total => total.currency !== mainCurrency),
+  ];
+}
+
 export function useHome(): Home {
   const sections = useAppSelector(selectSections);
   const month = useAppSelector(selectCurrentMonth);
@@ -45,8 +56,7 @@ export function useHome(): Home {
     sections,
     figures: {
       month,
-      savings:
-        summary.saved.length > 0 ? summary.saved : [{ amount: 0, currency }],
+      savings: orderSavings(summary.saved, currency),
       pendingSavings: summary.upcoming,
       compliancePercent: getComplianceRate(summary),
     },

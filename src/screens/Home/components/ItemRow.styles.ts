@@ -15,29 +15,12 @@ export const styles = StyleSheet.create({
     paddingEnd: size.touchTarget - spacing.xs,
     borderRadius: radius.card,
   },
-  largeTextRow: {
+  stackedRow: {
     flexDirection: 'column',
     alignItems: 'stretch',
     gap: spacing.sm,
     paddingEnd: spacing.smd,
   },
-  inlineBody: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  stackedBody: { flexShrink: 1, alignItems: 'flex-start', gap: spacing.xs },
-  inlineText: { flex: 1 },
-  stackedText: { alignSelf: 'stretch' },
   menuButton: { position: 'absolute', end: 0 },
-  largeTextMenuButton: { top: spacing.md },
-  inlineTime: { alignItems: 'flex-end' },
-  stackedTime: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.sm,
-  },
+  stackedMenuButton: { top: spacing.md },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { ItemGauge } from '../../../components/ItemGauge';
@@ -12,29 +11,26 @@ import type { ItemState } from '../../../engine/replay';
 import { useCountdown } from '../../../hooks/useCountdown';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useGaugeLabel } from '../../../hooks/useGaugeLabel';
-import { useLayout } from '../../../hooks/useLayout';
 import { useServices } from '../../../hooks/useServices';
 import { ITEM_ACTIONS } from './itemActions';
 import { GAUGE_SIZE, styles } from './ItemRow.styles';
-import { ItemStatus } from './ItemStatus';
+import { ItemRowText } from './ItemRowText';
+import type { RowLayout } from './useRowLayout';
 
 interface ItemRowProps {
   readonly itemState: ItemState;
-  /** Puts the status under the name. */
-  readonly isNarrow: boolean;
+  readonly layout: RowLayout;
   onOpenMenu(item: Item): void;
 }
 
 export const ItemRow = memo(function ItemRowView({
   itemState,
-  isNarrow,
+  layout,
   onOpenMenu,
 }: ItemRowProps): ReactElement {
   const { item, cooldownEndsAt, cooldownSeconds, costPerUse } = itemState;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isLargeText } = useLayout();
-  const isStacked = isNarrow || isLargeText;
   const { haptics } = useServices();
   const { formatFrequency, formatMoney } = useFormatter();
   const remainingMs = useCountdown(cooldownEndsAt);
@@ -43,6 +39,7 @@ export const ItemRow = memo(function ItemRowView({
     cost: formatMoney({ amount: costPerUse, currency: item.currency }),
     frequency: formatFrequency(cooldownSeconds),
   });
+  const isStacked = layout === 'stacked';
   const params = { itemId: item.id };
 
   function openItemForm(): void {
@@ -73,7 +70,7 @@ export const ItemRow = memo(function ItemRowView({
         onAccessibilityAction={runAccessibilityAction}
         onPress={() => navigation.navigate('UseItem', params)}
         onLongPress={openItemForm}
-        style={[styles.row, isLargeText && styles.largeTextRow]}
+        style={[styles.row, isStacked && styles.stackedRow]}
       >
         <ItemGauge
           emoji={item.emoji}
@@ -81,23 +78,15 @@ export const ItemRow = memo(function ItemRowView({
           cooldownSeconds={cooldownSeconds}
           size={GAUGE_SIZE}
         />
-        <View style={isStacked ? styles.stackedBody : styles.inlineBody}>
-          <View style={isStacked ? styles.stackedText : styles.inlineText}>
-            <AppText variant="bodyStrong">{item.name}</AppText>
-            <AppText variant="small" color="textSecondary" isTabular>
-              {terms}
-            </AppText>
-          </View>
-          <ItemStatus
-            endsAt={cooldownEndsAt}
-            remainingMs={remainingMs}
-            isStacked={isStacked}
-          />
-        </View>
+        <ItemRowText
+          name={item.name}
+          terms={terms}
+          endsAt={cooldownEndsAt}
+          remainingMs={remainingMs}
+          layout={layout}
+        />
       </Touchable>
-      <View
-        style={[styles.menuButton, isLargeText && styles.largeTextMenuButton]}
-      >
+      <View style={[styles.menuButton, isStacked && styles.stackedMenuButton]}>
         <IconButton
           icon="dots-vertical"
           color="textSecondary"

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   FadeIn,
   LayoutAnimationConfig,
@@ -16,10 +16,7 @@ import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { tokens } from '../../../theme';
 import { ItemRow } from './ItemRow';
 import { useStyles } from './ItemSections.styles';
-
-/** The window widths from which a row has room for its status beside its name. */
-const MIN_INLINE_WIDTH = 360;
-const MIN_TWO_COLUMN_INLINE_WIDTH = 880;
+import { useRowLayout } from './useRowLayout';
 
 const SECTION_ICONS = {
   ready: { icon: 'check-circle', iconColor: 'success' },
@@ -43,9 +40,7 @@ export const ItemSections = memo(function ItemSectionsView({
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide } = useLayout();
-  const isNarrow =
-    useWindowDimensions().width <
-    (isWide ? MIN_TWO_COLUMN_INLINE_WIDTH : MIN_INLINE_WIDTH);
+  const rowLayout = useRowLayout();
   const { formatCount } = useFormatter();
   const animations = useReducedMotion() ? undefined : CELL_ANIMATIONS;
 
@@ -71,7 +66,7 @@ export const ItemSections = memo(function ItemSectionsView({
         itemState.item.id,
         <ItemRow
           itemState={itemState}
-          isNarrow={isNarrow}
+          layout={rowLayout}
           onOpenMenu={onOpenMenu}
         />,
       ),

@@ -19,6 +19,7 @@ import { DetailRow } from './DetailRow';
 import { FutureLogNotice } from './FutureLogNotice';
 import { ReadyAgainRow } from './ReadyAgainRow';
 import { ReadySummary } from './ReadySummary';
+import { TimeLeftRow } from './TimeLeftRow';
 import { WhenField } from './WhenField';
 
 interface UseSheetProps {
@@ -122,6 +123,7 @@ export function UseSheet({
           {step === 'confirm' && (
             <ReadyAgainRow readyAt={forecast.readyAt} now={now} />
           )}
+          {step === 'details' && <TimeLeftRow forecast={forecast} />}
         </View>
       )}
       <ConfirmDialog
