@@ -1,0 +1,121 @@
+import * as v from 'valibot';
+import type { RecordSet } from '../records';
+import {
+  itemSchema,
+  logSchema,
+  termsSchema,
+  timestampSchema,
+} from '../recordSchemas';
+import {
+  BACKUP_FORMAT_NAME,
+  BACKUP_FORMAT_VERSION,
+  BackupError,
+  type Backup,
+} from './backupFormat';
+
+const RECORDS_PER_PROGRESS_STEP = 1000;
+
+const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT_NAME) });
+
+const newerHeaderSchema = v.object({
+  formatVersion: v.pipe(v.number(), v.gtValue(BACKUP_FORMAT_VERSION)),
+});
+
+const documentSchema = v.object({
+  formatVersion: v.literal(BACKUP_FORMAT_VERSION),
+  createdAt: timestampSchema,
+  items: v.array(v.unknown()),
+  terms: v.array(v.unknown()),
+  logs: v.array(v.unknown()),
+});
+
+function parseJson(text: string): unknown {
+  // `trim` also removes a byte-order mark.
+  const json = text.trim();
+  if (json === '') {
+    throw new BackupError('empty');
+  }
+  try {
+    return JSON.parse(json);
+  } catch {
+    if (!json.includes(`"${BACKUP_FORMAT_NAME}"`)) {
+      throw new BackupError('notBackup');
+    }
+    const hasClosingBrackets = /\]\s*\}$/.test(json);
+    throw new BackupError(hasClosingBrackets ? 'malformed' : 'truncated');
+  }
+}
+
+function parseDocument(text: string): v.InferOutput<typeof documentSchema> {
+  const value = parseJson(text);
+  if (!v.is(headerSchema, value)) {
+    throw new BackupError('notBackup');
+  }
+  if (v.is(newerHeaderSchema, value)) {
+    throw new BackupError('newerVersion');
+  }
+  const result = v.safeParse(documentSchema, value);
+  if (!result.success) {
+    throw new BackupError('invalidValue', v.getDotPath(result.issues[0]));
+  }
+  return result.output;
+}
+
+/** A record without its item, or an item without terms, would be stored but never shown. */
+function assertReferences(records: RecordSet): void {
+  const itemIds = new Set(records.items.map(item => item.id));
+  for (const list of ['terms', 'logs'] as const) {
+    const index = records[list].findIndex(({ itemId }) => !itemIds.has(itemId));
+    if (index !== -1) {
+      throw new BackupError('invalidValue', `${list}[${index}].itemId`);
+    }
+  }
+  const idsWithTerms = new Set(records.terms.map(terms => terms.itemId));
+  const index = records.items.findIndex(item => !idsWithTerms.has(item.id));
+  if (index !== -1) {
+    throw new BackupError('invalidValue', `items[${index}].id`);
+  }
+}
+
+/**
+ * Validates all of `text` or rejects with `BackupError`. Awaits `reportProgress`, with a
+ * fraction from 0 to 1, so that the caller can let the screen draw.
+ */
+export async function parseBackup(
+  text: string,
+  reportProgress: (fraction: number) => Promise<void>,
+): Promise<Backup> {
+  const document = parseDocument(text);
+  const recordCount =
+    document.items.length + document.terms.length + document.logs.length;
+  let parsedCount = 0;
+
+  async function parseRecords<Fields extends { id: string }>(
+    list: keyof RecordSet,
+    schema: v.GenericSchema<unknown, Fields>,
+  ): Promise<(Fields & { dirty: boolean })[]> {
+    const recordsById = new Map<string, Fields & { dirty: boolean }>();
+    for (const [index, value] of document[list].entries()) {
+      const result = v.safeParse(schema, value);
+      if (!result.success || recordsById.has(result.output.id)) {
+        const field = (result.issues && v.getDotPath(result.issues[0])) ?? 'id';
+        throw new BackupError('invalidValue', `${list}[${index}].${field}`);
+      }
+      recordsById.set(result.output.id, { ...result.output, dirty: true });
+      parsedCount += 1;
+      if (parsedCount % RECORDS_PER_PROGRESS_STEP === 0) {
+        await reportProgress(parsedCount / recordCount);
+      }
+    }
+    return [...recordsById.values()];
+  }
+
+  const backup: Backup = {
+    createdAt: document.createdAt,
+    items: await parseRecords('items', itemSchema),
+    terms: await parseRecords('terms', termsSchema),
+    logs: await parseRecords('logs', logSchema),
+  };
+  assertReferences(backup);
+  return backup;
+}
