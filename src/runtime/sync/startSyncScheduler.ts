@@ -4,8 +4,8 @@ import type { Services } from '../../services/Services';
 import { selectData } from '../../store/selectors/dataSelectors';
 import {
   selectCanSync,
+  selectIsBackingOff,
   selectIsSyncRunning,
-  selectRemainingBackoffMs,
 } from '../../store/selectors/syncSelectors';
 import { syncEnded, syncStarted } from '../../store/slices/syncSlice';
 import type { AppStore, RootState } from '../../store/types';
@@ -48,10 +48,6 @@ export function startSyncScheduler(
     return !isStopped && selectCanSync(store.getState());
   }
 
-  function getRemainingBackoffMs(): number {
-    return selectRemainingBackoffMs(store.getState(), clock.now());
-  }
-
   function clearTimers(): void {
     clearTimeout(debounceTimer);
     clearTimeout(pollTimer);
@@ -80,7 +76,7 @@ export function startSyncScheduler(
 
   const sync = createSerialTask(async () => {
     clearTimers();
-    if (canSync() && getRemainingBackoffMs() === 0) {
+    if (canSync() && !selectIsBackingOff(store.getState(), clock.now())) {
       store.dispatch(syncStarted());
       const failure = await runSync(createSyncRun(store, canSync), services);
       store.dispatch(syncEnded(failure));

@@ -22,15 +22,13 @@ export function selectIsSyncRunning(state: RootState): boolean {
   return state.sync.isRunning;
 }
 
-/** 0 before the backoff's start too, so that a clock set back cannot prolong it. */
-export function selectRemainingBackoffMs(
+/** False before the backoff's start too, so that a clock set back cannot prolong it. */
+export function selectIsBackingOff(
   state: RootState,
-  now: Timestamp,
-): number {
+  now: Timestamp = selectNow(state),
+): boolean {
   const { backoff } = selectSyncState(state);
-  return backoff !== null && now >= backoff.start
-    ? Math.max(0, backoff.end - now)
-    : 0;
+  return backoff !== null && now >= backoff.start && now < backoff.end;
 }
 
 /** Why sync is paused or, while it is off, why it could not be turned on or stay on. */
@@ -43,6 +41,5 @@ export function selectSyncProblem(state: RootState): SyncProblem | null {
   if (!selectHasFeature(state, 'cloudSync')) {
     return 'subscriptionEnded';
   }
-  const isBackingOff = selectRemainingBackoffMs(state, selectNow(state)) > 0;
-  return reason ?? (isBackingOff ? 'rateLimited' : null);
+  return reason ?? (selectIsBackingOff(state) ? 'rateLimited' : null);
 }
