@@ -6,6 +6,8 @@ import {
   type Device,
 } from '../browser/Device';
 import markUrl from '../mark.svg';
+import { WatchPreview } from '../watch/WatchPreview';
+import { WidgetsPreview } from '../widgets/WidgetsPreview';
 import { AppControls } from './panel/AppControls';
 import { CloudControls } from './panel/CloudControls';
 import { DisplayControls } from './panel/DisplayControls';
@@ -81,7 +83,13 @@ export function Preview({ onReset }: PreviewProps): ReactElement {
         )}
         {device && (
           <div className="surfaces">
-            <ReminderList services={device.services} />
+            <div className="companion-column">
+              {firstDevice && <WatchPreview phone={firstDevice} />}
+              <WidgetsPreview services={device.services} />
+            </div>
+            <div className="reminder-column">
+              <ReminderList services={device.services} />
+            </div>
           </div>
         )}
       </main>

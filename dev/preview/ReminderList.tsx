@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import type { Reminder } from '../../src/engine/reminder';
 import type { BrowserServices } from '../browser/Device';
 import { formatDateTime } from './formatTime';
+import { openHome } from './openHome';
 import { useClockTime } from './useClockTime';
 import { useFakeState } from './useFakeState';
 
@@ -12,15 +13,10 @@ interface ReminderListProps {
 const MAX_DELIVERED_ROWS = 20;
 
 export function ReminderList({ services }: ReminderListProps): ReactElement {
-  const { clock, homeLink, lifecycle, reminders } = services;
+  const { clock, reminders } = services;
   const { pending, delivered } = useFakeState(reminders);
   const now = useClockTime(clock);
   useEffect(() => reminders.deliverDueReminders(), [reminders, now]);
-
-  function openHome(): void {
-    lifecycle.setForeground(true);
-    homeLink.notifyListeners();
-  }
 
   function renderContent({
     title,
@@ -55,7 +51,7 @@ export function ReminderList({ services }: ReminderListProps): ReactElement {
               <button
                 key={delivered.length - index}
                 className="reminder"
-                onClick={openHome}
+                onClick={() => openHome(services)}
               >
                 {renderContent(reminder)}
               </button>

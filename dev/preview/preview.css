@@ -55,20 +55,44 @@ body {
   overflow: auto;
 }
 
-/* What the device shows outside the app. Each child is one block. */
+/* What the device shows outside the app. */
 .surfaces {
-  display: grid;
+  display: flex;
   flex: 1 1 340px;
-  grid-template-columns: repeat(auto-fit, minmax(340px, 1fr));
-  align-items: start;
+  flex-wrap: wrap;
+  align-items: flex-start;
   gap: 20px 24px;
-  max-width: 720px;
-  max-height: calc(100vh - 36px);
-  overflow-y: auto;
+  max-width: 700px;
+}
+
+.surfaces > div {
+  display: grid;
+  gap: 20px;
+}
+
+.companion-column {
+  flex: 0 0 340px;
+}
+
+.reminder-column {
+  flex: 1 1 180px;
+}
+
+.surface-toggle {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  height: 30px;
+  cursor: pointer;
+}
+
+.surface-toggle input {
+  margin: 0;
+  accent-color: var(--accent);
 }
 
 .reminder-list {
-  max-height: 232px;
+  max-height: 38vh;
   margin-top: 8px;
   overflow-y: auto;
   border-radius: 16px;

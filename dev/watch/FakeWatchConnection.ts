@@ -2,6 +2,7 @@ import type { Clock } from '../../src/services/Clock';
 import type { Unsubscribe } from '../../src/services/Subscribable';
 import type { FakeWatchLink } from '../fakes/FakeWatchLink';
 import { StatefulFake } from '../fakes/StatefulFake';
+import { restoreState } from './core/watchState';
 import { FakeWatch } from './FakeWatch';
 
 /** Pairs a watch with a phone's link. While out of reach, nothing passes either way. */
@@ -29,6 +30,11 @@ export class FakeWatchConnection extends StatefulFake<{
 
   setReachable(isReachable: boolean): void {
     this.setState({ isReachable });
+    this.exchangeBacklog();
+  }
+
+  reinstallWatchApp(): void {
+    this.watch.setState(restoreState());
     this.exchangeBacklog();
   }
 
