@@ -6,8 +6,8 @@ import { styles } from './AppText.styles';
 /** Headings grow less than body text, as the system's own do. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.5,
-  headline: 1.75,
-  title: 2,
+  headline: 1.5,
+  title: 1.75,
 };
 
 interface AppTextProps extends TextProps {
@@ -23,14 +23,15 @@ export function AppText({
   color = 'text',
   isCentered = false,
   isTabular = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant],
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         styles[variant],
         isCentered && styles.centered,

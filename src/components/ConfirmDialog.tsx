@@ -17,6 +17,8 @@ interface ConfirmDialogProps {
   readonly children?: ReactNode;
   onConfirm(): void;
   onCancel(): void;
+  /** Called once the dialog has left the screen. */
+  onClosed?(): void;
 }
 
 export function ConfirmDialog({
@@ -30,6 +32,7 @@ export function ConfirmDialog({
   children,
   onConfirm,
   onCancel,
+  onClosed,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -38,6 +41,7 @@ export function ConfirmDialog({
       isOpen={isOpen}
       title={title}
       onClose={onCancel}
+      onClosed={onClosed}
       footer={
         <>
           <Button

@@ -6,7 +6,7 @@ const LINE_HEIGHT_RATIO = 1.25;
 
 interface EmojiProps {
   readonly emoji: string;
-  /** Font size in points. It is a picture, so the system's text size does not scale it. */
+  /** Font size in points. It is a picture, so the system's text size does not enlarge it. */
   readonly size: number;
 }
 
@@ -17,7 +17,7 @@ export function Emoji({ emoji, size }: EmojiProps): ReactElement {
   return (
     <AppText
       aria-hidden
-      allowFontScaling={false}
+      maxFontSizeMultiplier={1}
       isCentered
       style={{ fontSize: size, lineHeight: size * LINE_HEIGHT_RATIO }}
     >

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import type { StyleProp, View, ViewStyle } from 'react-native';
 import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 
 interface TouchableProps extends Omit<
@@ -7,6 +7,7 @@ interface TouchableProps extends Omit<
   'children' | 'style'
 > {
   readonly style?: StyleProp<ViewStyle>;
+  readonly ref?: Ref<View>;
   readonly children: ReactNode;
 }
 

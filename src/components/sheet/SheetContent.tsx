@@ -8,6 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -43,13 +44,15 @@ function LiveSheetContent({
   const { isLargeText } = useLayout();
   const isShortWindow =
     useWindowDimensions().height < MIN_PINNED_FOOTER_WINDOW_HEIGHT;
-  const isAllScrolling = isScrollable && (isLargeText || isShortWindow);
+  const isHeadingScrolling = isScrollable && isLargeText;
+  const isFooterScrolling = isScrollable && (isLargeText || isShortWindow);
 
   // A new title is a new step, which starts at the top.
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [title]);
+  useAnnouncement(title);
 
   const heading = !isTitleHidden && (
     <AppText role="heading" variant="title">
@@ -67,7 +70,7 @@ function LiveSheetContent({
           collapsable={false}
           style={[styles.header, isTitleHidden && styles.overlappingHeader]}
         >
-          <View style={styles.title}>{!isAllScrolling && heading}</View>
+          <View style={styles.title}>{!isHeadingScrolling && heading}</View>
           <IconButton
             icon="close"
             color="textSecondary"
@@ -83,14 +86,14 @@ function LiveSheetContent({
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
-          {isAllScrolling && heading}
+          {isHeadingScrolling && heading}
           {children}
-          {isAllScrolling && buttons}
+          {isFooterScrolling && buttons}
         </ScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {!isAllScrolling && buttons && (
+      {!isFooterScrolling && buttons && (
         <View style={styles.content}>{buttons}</View>
       )}
     </>

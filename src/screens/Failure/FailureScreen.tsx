@@ -10,7 +10,7 @@ export function FailureScreen(
 ): ReactElement {
   const styles = useStyles();
   return (
-    <SafeAreaView style={styles.screen}>
+    <SafeAreaView role="main" style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState {...props} />
       </ScrollView>

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import {
+  memo,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -20,12 +26,15 @@ import type { RowLayout } from './useRowLayout';
 interface ItemRowProps {
   readonly itemState: ItemState;
   readonly layout: RowLayout;
+  /** Shared by all rows: the id of the item whose sheet is open. */
+  readonly openItemIdRef: RefObject<string | null>;
   onOpenMenu(item: Item): void;
 }
 
 export const ItemRow = memo(function ItemRowView({
   itemState,
   layout,
+  openItemIdRef,
   onOpenMenu,
 }: ItemRowProps): ReactElement {
   const { item, cooldownEndsAt, cooldownSeconds, costPerUse } = itemState;
@@ -41,6 +50,24 @@ export const ItemRow = memo(function ItemRowView({
   });
   const isStacked = layout === 'stacked';
   const params = { itemId: item.id };
+
+  // A row that changes column remounts, so the closing sheet cannot return the focus to it.
+  const rowRef = useRef<View>(null);
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        if (openItemIdRef.current === item.id) {
+          openItemIdRef.current = null;
+          rowRef.current?.focus();
+        }
+      }),
+    [item.id, navigation, openItemIdRef],
+  );
+
+  function openUseSheet(): void {
+    openItemIdRef.current = item.id;
+    navigation.navigate('UseItem', params);
+  }
 
   function openItemForm(): void {
     haptics.playEffect('selection');
@@ -61,6 +88,7 @@ export const ItemRow = memo(function ItemRowView({
   return (
     <Card isPadded={false} style={styles.card}>
       <Touchable
+        ref={rowRef}
         aria-label={`${gaugeLabel}, ${terms}`}
         accessibilityHint={t('home.row.hint')}
         accessibilityActions={ITEM_ACTIONS.map(({ route, labelKey }) => ({
@@ -68,7 +96,7 @@ export const ItemRow = memo(function ItemRowView({
           label: t(labelKey),
         }))}
         onAccessibilityAction={runAccessibilityAction}
-        onPress={() => navigation.navigate('UseItem', params)}
+        onPress={openUseSheet}
         onLongPress={openItemForm}
         style={[styles.row, isStacked && styles.stackedRow]}
       >

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
@@ -41,6 +41,7 @@ export const ItemSections = memo(function ItemSectionsView({
   const styles = useStyles();
   const { isWide } = useLayout();
   const rowLayout = useRowLayout();
+  const openItemIdRef = useRef<string | null>(null);
   const { formatCount } = useFormatter();
   const animations = useReducedMotion() ? undefined : CELL_ANIMATIONS;
 
@@ -67,6 +68,7 @@ export const ItemSections = memo(function ItemSectionsView({
         <ItemRow
           itemState={itemState}
           layout={rowLayout}
+          openItemIdRef={openItemIdRef}
           onOpenMenu={onOpenMenu}
         />,
       ),

@@ -2,34 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import type { Timestamp, UsageLog } from '../../../engine/records';
-import { useCommand } from '../../../hooks/useCommand';
+import type { Item, Timestamp, UsageLog } from '../../../engine/records';
+import { useDeleteEntry } from '../../../hooks/useDeleteEntry';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useNotice } from '../../../hooks/useNotice';
-import { deleteLog, restoreLog } from '../../../store/commands/logCommands';
 
 interface FutureLogNoticeProps {
+  readonly item: Item;
   readonly log: UsageLog;
   readonly now: Timestamp;
 }
 
 export function FutureLogNotice({
+  item,
   log,
   now,
 }: FutureLogNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
-  const runCommand = useCommand();
-  const showNotice = useNotice();
-
-  function removeLog(): void {
-    if (runCommand(deleteLog(log.itemId, log.id)).ok) {
-      showNotice({
-        message: t('useItem.futureLog.removed'),
-        onUndo: () => runCommand(restoreLog(log)),
-      });
-    }
-  }
+  const deleteEntry = useDeleteEntry();
 
   return (
     <Banner
@@ -42,7 +32,7 @@ export function FutureLogNotice({
         label={t('useItem.futureLog.remove')}
         variant="onTint"
         isCompact
-        onPress={removeLog}
+        onPress={() => deleteEntry({ item, log, isFuture: true })}
       />
     </Banner>
   );

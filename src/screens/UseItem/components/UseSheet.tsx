@@ -1,15 +1,13 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BreakWarning } from '../../../components/breakWarning/BreakWarning';
 import { ComplianceNotice } from '../../../components/breakWarning/ComplianceNotice';
 import { WarningButtons } from '../../../components/breakWarning/WarningButtons';
 import { Button } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { CostField } from '../../../components/CostField';
+import { FormSheet } from '../../../components/FormSheet';
 import { NoteField } from '../../../components/NoteField';
-import { Sheet } from '../../../components/Sheet';
 import type { Timestamp } from '../../../engine/records';
 import type { Forecast } from '../../../hooks/useForecast';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -38,9 +36,6 @@ export function UseSheet({
   const { formatMoney } = useFormatter();
   const sheet = useSheetRoute();
   const form = useLogForm(forecast, sheet.onClose);
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
-  const openDiscardDialog = (): void => setIsDiscardOpen(true);
-  usePreventRemove(form.isEdited && sheet.isOpen, openDiscardDialog);
 
   const { step } = form;
   const isNow = earlierTime === null;
@@ -83,19 +78,21 @@ export function UseSheet({
 
   // WhenField keeps its position in every step, so that its picker stays open when the step changes.
   return (
-    <Sheet
+    <FormSheet
       {...sheet}
       title={titles[step]}
       isTitleHidden={step !== 'details'}
       footer={footer}
-      onClose={form.isEdited ? openDiscardDialog : sheet.onClose}
+      hasUnsavedChanges={form.isEdited}
     >
       {step === 'confirm' && <ReadySummary itemState={itemState} />}
       {step === 'warning' && (
         <BreakWarning title={titles.warning} forecast={forecast} />
       )}
       {step === 'details' && <ComplianceNotice forecast={forecast} />}
-      {futureLog && <FutureLogNotice log={futureLog} now={now} />}
+      {futureLog && (
+        <FutureLogNotice item={itemState.item} log={futureLog} now={now} />
+      )}
       {form.hasDetailFields && (
         <>
           <NoteField value={form.noteText} onChangeText={form.setNoteText} />
@@ -126,16 +123,6 @@ export function UseSheet({
           {step === 'details' && <TimeLeftRow forecast={forecast} />}
         </View>
       )}
-      <ConfirmDialog
-        isOpen={isDiscardOpen}
-        title={t('useItem.discard.title')}
-        message={t('useItem.discard.message')}
-        confirmLabel={t('useItem.discard.confirm')}
-        cancelLabel={t('useItem.discard.cancel')}
-        isDanger
-        onConfirm={sheet.onClose}
-        onCancel={() => setIsDiscardOpen(false)}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }
