@@ -26,5 +26,7 @@ export default defineConfig({
     env: { PORT: port },
     url: baseURL,
     timeout: 180_000,
+    // Lets Vite remove its lock file.
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 5_000 },
   },
 });

@@ -22,4 +22,7 @@ async function openPage(): Promise<void> {
   }
 }
 
-openPage();
+openPage().catch((error: unknown) => {
+  document.body.textContent = String(error);
+  console.error(error);
+});

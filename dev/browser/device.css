@@ -16,6 +16,15 @@ body,
   line-height: var(--scaled-line-height) !important;
 }
 
+[data-unmirrored-alignment='start'],
+[data-unmirrored-alignment='left'] {
+  text-align: right !important;
+}
+
+[data-unmirrored-alignment='right'] {
+  text-align: left !important;
+}
+
 /* A page cannot set env(safe-area-inset-*), so padding that uses it is overridden. */
 [style*='safe-area-inset-top'] {
   padding-top: var(--inset-top, env(safe-area-inset-top)) !important;

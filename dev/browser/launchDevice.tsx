@@ -14,6 +14,7 @@ import {
   type Device,
 } from './Device';
 import './device.css';
+import { mirrorTextAlignment } from './mirrorTextAlignment';
 import type { AddressParameters } from './parameters';
 import { ICON_FONT_FAMILY, setTextScale } from './textScale';
 
@@ -61,8 +62,14 @@ export async function launchDevice(
     loadIconFont(),
   ]);
   await applyInitialState(deviceId, services, parameters);
+  if (parameters.unreadable) {
+    services.storage.failReads(1);
+  }
   followBrowserSettings(services);
   followFontScale(services);
+  if (parameters.rtl) {
+    mirrorTextAlignment();
+  }
 
   const device = createDevice(services);
   const startup = device.runtime.start();

@@ -11,6 +11,7 @@ const parametersSchema = v.object({
   bare: flagSchema,
   rtl: flagSchema,
   frozen: flagSchema,
+  unreadable: flagSchema,
   secondPhone: flagSchema,
   tier: v.optional(v.picklist(TIERS)),
   sample: v.optional(v.picklist(SAMPLE_NAMES)),

@@ -1,6 +1,6 @@
-/** react-native-web sets `dir="auto"` on each outermost `Text` and on `TextInput`. */
-const TEXT_SELECTOR =
-  '[dir="auto"], [dir="auto"] :is(span, a), input, textarea';
+import type { Unsubscribe } from '../../src/services/Subscribable';
+import { observeText } from './observeText';
+
 const SCALED_ATTRIBUTE = 'data-text-scaled';
 export const ICON_FONT_FAMILY = 'MaterialDesignIcons';
 
@@ -11,6 +11,7 @@ interface ScaledText {
 }
 
 let currentScale = 1;
+let stopObserving: Unsubscribe | null = null;
 
 function getElementScale(element: HTMLElement, fontFamily: string): number {
   if (
@@ -50,37 +51,12 @@ function scaleElements(elements: readonly HTMLElement[]): void {
   }
 }
 
-function findTextElements(root: Node): HTMLElement[] {
-  if (!(root instanceof HTMLElement)) {
-    return [];
-  }
-  const descendants = Array.from(
-    root.querySelectorAll<HTMLElement>(TEXT_SELECTOR),
-  );
-  return root.matches(TEXT_SELECTOR) ? [root, ...descendants] : descendants;
-}
-
-function getChangedRoots({ target, addedNodes }: MutationRecord): Node[] {
-  const enclosingText =
-    target instanceof Element ? target.closest('[dir="auto"]') : null;
-  return enclosingText === null ? Array.from(addedNodes) : [enclosingText];
-}
-
-const observer = new MutationObserver(mutations => {
-  scaleElements(mutations.flatMap(getChangedRoots).flatMap(findTextElements));
-  observer.takeRecords(); // Discards the mutations that scaling caused.
-});
-
 /** Scales font sizes and line heights and nothing else, like the system's text size. */
 export function setTextScale(scale: number): void {
   if (scale === currentScale) {
     return;
   }
   currentScale = scale;
-  scaleElements(findTextElements(document.body));
-  observer.observe(document.body, {
-    subtree: true,
-    childList: true,
-    attributeFilter: ['class', 'style'],
-  });
+  stopObserving?.();
+  stopObserving = observeText(scaleElements);
 }

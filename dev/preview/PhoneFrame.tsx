@@ -44,11 +44,14 @@ export function PhoneFrame({
   }, [onDeviceChange]);
 
   useEffect(() => {
-    const rootStyle = frameRef.current?.contentDocument?.documentElement.style;
+    if (device === null) {
+      return; // The iframe may have no document yet.
+    }
+    const rootStyle = frameRef.current?.contentDocument?.documentElement?.style;
     rootStyle?.setProperty('--inset-top', `${insetTop}px`);
     rootStyle?.setProperty('--inset-bottom', `${insetBottom}px`);
-    device?.setTheme(theme);
-    device?.services.systemPreferences.setPreferences({ fontScale: textScale });
+    device.setTheme(theme);
+    device.services.systemPreferences.setPreferences({ fontScale: textScale });
   }, [device, insetTop, insetBottom, theme, textScale]);
 
   return (
