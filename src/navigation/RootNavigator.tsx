@@ -3,6 +3,8 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import { EditLogScreen } from '../screens/EditLog/EditLogScreen';
 import { ItemDetailsScreen } from '../screens/ItemDetails/ItemDetailsScreen';
 import { ItemFormScreen } from '../screens/ItemForm/ItemFormScreen';
+import { LegalScreen } from '../screens/Legal/LegalScreen';
+import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { SavingsScreen } from '../screens/Savings/SavingsScreen';
 import { UseItemScreen } from '../screens/UseItem/UseItemScreen';
 import { createSheetStackNavigator } from './createSheetStackNavigator';
@@ -45,6 +47,12 @@ export function RootNavigator(): ReactElement {
         component={EditLogScreen}
         options={sheetOptions}
       />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={modalOptions}
+      />
+      <Stack.Screen name="Legal" component={LegalScreen} />
     </Stack.Navigator>
   );
 }

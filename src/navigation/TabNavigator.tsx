@@ -5,6 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import { useLayout } from '../hooks/useLayout';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { StatsScreen } from '../screens/Stats/StatsScreen';
 import { TemplatesScreen } from '../screens/Templates/TemplatesScreen';
 import { TabBar } from './TabBar';
@@ -29,6 +30,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Templates" component={TemplatesScreen} />
       <Tab.Screen name="Stats" component={StatsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { DataRepository } from '../repositories/DataRepository';
 import type { Services } from '../services/Services';
+import { billingSlice } from './slices/billingSlice';
 import { dataSlice } from './slices/dataSlice';
 import { createEnvironmentReducer } from './slices/environmentSlice';
 import { syncSlice } from './slices/syncSlice';
@@ -13,6 +14,7 @@ export function createAppStore(services: Services): AppStore {
   };
   return configureStore({
     reducer: {
+      billing: billingSlice.reducer,
       data: dataSlice.reducer,
       environment: createEnvironmentReducer({
         now: services.clock.now(),

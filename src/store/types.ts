@@ -6,11 +6,13 @@ import type {
 } from '@reduxjs/toolkit';
 import type { DataRepository } from '../repositories/DataRepository';
 import type { Services } from '../services/Services';
+import type { BillingActivity } from './slices/billingSlice';
 import type { DataState } from './slices/dataSlice';
 import type { Environment } from './slices/environmentSlice';
 import type { SyncActivity } from './slices/syncSlice';
 
 export interface RootState {
+  readonly billing: BillingActivity;
   readonly data: DataState;
   readonly environment: Environment;
   readonly sync: SyncActivity;

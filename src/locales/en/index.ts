@@ -7,7 +7,10 @@ import input from './input.json';
 import reminders from './reminders.json';
 import editLog from './editLog.json';
 import itemDetails from './itemDetails.json';
+import legal from './legal.json';
+import paywall from './paywall.json';
 import savings from './savings.json';
+import settings from './settings.json';
 import stats from './stats.json';
 import sync from './sync.json';
 import templates from './templates.json';
@@ -24,7 +27,10 @@ export const en = {
   reminders,
   editLog,
   itemDetails,
+  legal,
+  paywall,
   savings,
+  settings,
   stats,
   sync,
   templates,

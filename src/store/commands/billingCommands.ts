@@ -1,7 +1,29 @@
+import { StorageWriteError } from '../../database/errors';
 import type { Entitlement } from '../../engine/entitlement';
+import type { PaidTier } from '../../engine/tiers';
+import {
+  BillingError,
+  type BillingErrorCode,
+  type PurchaseResult,
+} from '../../services/Billing';
 import { selectEntitlement } from '../selectors/tierSelectors';
+import {
+  billingCallEnded,
+  billingCallStarted,
+  type BillingCall,
+} from '../slices/billingSlice';
 import type { Command } from '../types';
 import { commitData } from './commit';
+
+/** `storageFailed`: the store answered, but its answer could not be cached. */
+type BillingFailure = BillingErrorCode | 'storageFailed';
+export type PurchaseOutcome = PurchaseResult['status'] | BillingFailure;
+export type RestoreOutcome = 'restored' | 'notFound' | BillingFailure;
+
+/** Treats an unexpected error as retryable. */
+export function getBillingErrorCode(error: unknown): BillingErrorCode {
+  return error instanceof BillingError ? error.code : 'unreachable';
+}
 
 function cacheEntitlement({
   tier,
@@ -26,4 +48,56 @@ export function refreshEntitlement(): Command<Promise<void>> {
       dispatch(cacheEntitlement(entitlement));
     }
   };
+}
+
+function runBillingCall<Outcome>(
+  call: BillingCall,
+  performCall: () => Promise<Outcome>,
+): Command<Promise<Outcome | BillingFailure>> {
+  return async (dispatch, _getState, { services }) => {
+    dispatch(billingCallStarted(call));
+    try {
+      return await performCall();
+    } catch (error) {
+      services.logError(`Billing call "${call}" failed`, error);
+      return error instanceof StorageWriteError
+        ? 'storageFailed'
+        : getBillingErrorCode(error);
+    } finally {
+      dispatch(billingCallEnded());
+    }
+  };
+}
+
+/** Never rejects. Only the outcome `purchased` changes the cache. */
+export function purchaseTier(
+  tier: PaidTier,
+): Command<Promise<PurchaseOutcome>> {
+  return (dispatch, _getState, { services }) =>
+    dispatch(
+      runBillingCall(tier, async () => {
+        const result = await services.billing.purchase(tier);
+        if (result.status === 'purchased') {
+          dispatch(cacheEntitlement(result));
+        }
+        return result.status;
+      }),
+    );
+}
+
+/** Never rejects. */
+export function restorePurchases(): Command<Promise<RestoreOutcome>> {
+  return (dispatch, _getState, { services }) =>
+    dispatch(
+      runBillingCall('restore', async (): Promise<RestoreOutcome> => {
+        const entitlement = await services.billing.restore();
+        if (entitlement === null) {
+          // Only `getEntitlement` distinguishes an ended subscription from an offline store.
+          await dispatch(refreshEntitlement());
+          return 'notFound';
+        }
+        dispatch(cacheEntitlement(entitlement));
+        return 'restored';
+      }),
+    );
 }

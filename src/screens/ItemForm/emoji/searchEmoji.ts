@@ -1,4 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { normalizeTerms } from '../../../utils/normalizeTerms';
 import {
   EMOJI_CATALOG,
   type CatalogEntry,
@@ -19,15 +20,6 @@ const SUGGESTION_BONUS = 0.5;
 const EMOJI_CHARACTER = /[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u20e3]/u;
 
 let searchIndex: readonly IndexEntry[] | undefined;
-
-function normalizeTerms(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[^a-z0-9]+/g, ' ')
-    .trim();
-}
 
 function createIndexEntry(entry: CatalogEntry): IndexEntry {
   const primaryTerms = ` ${normalizeTerms(`${entry.name} ${entry.suggestedFor}`)} `;

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import type { IconName } from '../../../components/Icon';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import type { Tone } from '../../../theme';
+import type { ReportedOutcome } from '../usePaywall';
+
+const APPEARANCES: Record<ReportedOutcome, { icon: IconName; tone: Tone }> = {
+  purchased: { icon: 'check-circle-outline', tone: 'success' },
+  restored: { icon: 'check-circle-outline', tone: 'success' },
+  deferred: { icon: 'calendar-check-outline', tone: 'success' },
+  pending: { icon: 'timer-sand', tone: 'accent' },
+  notFound: { icon: 'information-outline', tone: 'accent' },
+  unavailable: { icon: 'store-off-outline', tone: 'warning' },
+  unreachable: { icon: 'wifi-off', tone: 'warning' },
+  refused: { icon: 'credit-card-off-outline', tone: 'error' },
+  storageFailed: { icon: 'alert-circle-outline', tone: 'error' },
+};
+
+interface OutcomeBannerProps {
+  readonly outcome: ReportedOutcome;
+  onRetry(): void;
+}
+
+export function OutcomeBanner({
+  outcome,
+  onRetry,
+}: OutcomeBannerProps): ReactElement {
+  const { t } = useTranslation();
+  const message = t(`paywall.outcomes.${outcome}`);
+  const canRetry = outcome === 'unreachable' || outcome === 'refused';
+  useAnnouncement(message);
+  return (
+    <View role="alert" aria-live="polite">
+      <Banner message={message} {...APPEARANCES[outcome]}>
+        {canRetry && (
+          <Button
+            label={t('common.tryAgain')}
+            variant="onTint"
+            isCompact
+            onPress={onRetry}
+          />
+        )}
+      </Banner>
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+import { StyleSheet } from 'react-native';
+import { tokens } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  currentPlan: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: tokens.size.control,
+  },
+});

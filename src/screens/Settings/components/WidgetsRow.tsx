@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/ListRow';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { selectHasFeature } from '../../../store/selectors/tierSelectors';
+import { LockedRow } from './LockedRow';
+
+export function WidgetsRow(): ReactElement {
+  const { t } = useTranslation();
+  const isUnlocked = useAppSelector(state =>
+    selectHasFeature(state, 'widgets'),
+  );
+  const rowProps = {
+    icon: 'widgets-outline',
+    title: t('settings.widgets.title'),
+  } as const;
+  return isUnlocked ? (
+    <ListRow {...rowProps} subtitle={t('settings.widgets.unlocked')} />
+  ) : (
+    <LockedRow
+      {...rowProps}
+      feature="widgets"
+      subtitle={t('settings.widgets.locked')}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { tokens } from '../../../../theme';
+
+const { spacing } = tokens;
+
+export const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  options: { flex: 1 },
+  list: { padding: spacing.sm },
+  note: { padding: spacing.md },
+});

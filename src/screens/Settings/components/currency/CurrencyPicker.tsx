@@ -1,0 +1,91 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../../components/AppText';
+import { TextField } from '../../../../components/TextField';
+import { usePreferences } from '../../../../hooks/usePreferences';
+import { CurrencyOption } from './CurrencyOption';
+import { styles } from './CurrencyPicker.styles';
+import { searchCurrencies, type Currency } from './searchCurrencies';
+
+interface CurrencyPickerProps {
+  readonly selectedCode: string;
+  onSelect(code: string): void;
+}
+
+export function CurrencyPicker({
+  selectedCode,
+  onSelect,
+}: CurrencyPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const deviceCode = usePreferences().currency;
+  const listRef = useRef<FlashListRef<Currency>>(null);
+  const [query, setQuery] = useState('');
+  const matches = useMemo(
+    () => searchCurrencies(query, [selectedCode, deviceCode]),
+    [query, selectedCode, deviceCode],
+  );
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToTop({ animated: false });
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <TextField
+          isLabelHidden
+          icon="magnify"
+          label={t('settings.currency.search')}
+          placeholder={t('settings.currency.search')}
+          value={query}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          clearButtonMode="while-editing"
+          onChangeText={changeQuery}
+        />
+      </View>
+      {matches.length === 0 ? (
+        <AppText role="status" color="textSecondary" style={styles.note}>
+          {t('settings.currency.noResults')}
+        </AppText>
+      ) : (
+        <View
+          role="radiogroup"
+          aria-label={t('settings.currency.title')}
+          style={styles.options}
+        >
+          <FlashList
+            ref={listRef}
+            data={matches}
+            keyExtractor={currency => currency.code}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.list}
+            ListFooterComponent={
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                isCentered
+                style={styles.note}
+              >
+                {t('settings.currency.credit')}
+              </AppText>
+            }
+            renderItem={({ item: currency }) => (
+              <CurrencyOption
+                currency={currency}
+                isSelected={currency.code === selectedCode}
+                onPress={() => onSelect(currency.code)}
+              />
+            )}
+          />
+        </View>
+      )}
+    </>
+  );
+}
