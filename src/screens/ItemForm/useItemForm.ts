@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ItemInput } from '../../engine/records';
 import type { ItemState } from '../../engine/replay';
@@ -34,6 +34,8 @@ export function useItemForm(itemId: string | undefined): ItemForm {
     'editing',
   );
   const isEditing = status === 'editing';
+  // A second tap can arrive before the render that updates `status`.
+  const isStoredRef = useRef(false);
 
   const settings = useAppSelector(selectSettings);
   const itemState = useAppSelector(state =>
@@ -62,13 +64,13 @@ export function useItemForm(itemId: string | undefined): ItemForm {
       isEditing && itemId !== undefined && itemState === undefined,
     hasUnsavedChanges: isEditing && fields.hasChanges,
     saveItem(input: ItemInput): void {
-      if (!isEditing) {
+      if (isStoredRef.current) {
         return;
       }
-      const isStored = itemState
+      isStoredRef.current = itemState
         ? runCommand(editItem(itemState.item.id, input)).ok
         : tryAddItem(input);
-      if (isStored) {
+      if (isStoredRef.current) {
         setStatus('saved');
       }
     },

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
+import { shallowEqual, useStore } from 'react-redux';
 import { SELECTABLE_CATEGORIES, type Category } from '../../engine/records';
 import { getTemplates, type Template } from '../../engine/templates/templates';
 import { FREE_ITEM_LIMIT } from '../../engine/tiers';
@@ -12,6 +12,7 @@ import {
   selectItemStates,
 } from '../../store/selectors/itemSelectors';
 import { selectHasFeature } from '../../store/selectors/tierSelectors';
+import type { RootState } from '../../store/types';
 
 export interface TemplateSection {
   readonly category: Category;
@@ -29,18 +30,20 @@ interface TemplatesModel {
   addTemplate(template: Template): void;
 }
 
+function selectAddedTemplateIds(state: RootState): (string | null)[] {
+  return selectItemStates(state).map(({ item }) => item.templateId);
+}
+
 export function useTemplates(): TemplatesModel {
   const { t } = useTranslation();
+  const store = useStore<RootState>();
   const tryAddItem = useAddItem();
   const { currency } = useAppSelector(selectSettings);
   const itemCount = useAppSelector(selectItemCount);
   const isUnlimited = useAppSelector(state =>
     selectHasFeature(state, 'unlimitedItems'),
   );
-  const addedIds = useAppSelector(
-    state => selectItemStates(state).map(({ item }) => item.templateId),
-    shallowEqual,
-  );
+  const addedIds = useAppSelector(selectAddedTemplateIds, shallowEqual);
   const sections = useMemo(
     () =>
       SELECTABLE_CATEGORIES.map(category => ({
@@ -61,6 +64,10 @@ export function useTemplates(): TemplatesModel {
       ? null
       : t(`templates.${limitKey}`, { itemCount, limit: FREE_ITEM_LIMIT }),
     addTemplate({ id, suggestedCost, ...fields }: Template): void {
+      // A second tap can arrive before the render that disables the button.
+      if (selectAddedTemplateIds(store.getState()).includes(id)) {
+        return;
+      }
       const name = t(`templates.names.${id}`);
       tryAddItem({ ...fields, name, costPerUse: suggestedCost }, id);
     },

@@ -1,0 +1,53 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { deleteItem, editItem } from '../../src/store/commands/itemCommands';
+import { selectItemStates } from '../../src/store/selectors/itemSelectors';
+import { startTestApp } from '../support/TestApp';
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+async function renderEditForm() {
+  const app = await startTestApp();
+  const itemId = await app.addItem();
+  render(<App runtime={app.runtime} />);
+  const row = await screen.findByRole('button', { name: /^Takeout,/ });
+  fireEvent(row, 'longPress');
+  await screen.findByText('Edit Item');
+  return { app, itemId };
+}
+
+test('saving preserves changes stored while the form was open', async () => {
+  const { app, itemId } = await renderEditForm();
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Ramen');
+  await act(() =>
+    app.runCommand(editItem(itemId, { emoji: '🍕', costPerUse: 3000 })),
+  );
+  pressButton('Save');
+
+  expect(app.getItemState(itemId)).toMatchObject({
+    item: { name: 'Ramen', emoji: '🍕' },
+    costPerUse: 3000,
+  });
+});
+
+test('saving an unchanged form writes nothing', async () => {
+  const { app } = await renderEditForm();
+  const dataBefore = app.getState().data;
+  pressButton('Save');
+
+  expect(screen.queryByText('Edit Item')).toBeNull();
+  expect(app.getState().data).toBe(dataBefore);
+});
+
+test('an item deleted while the form is open can be saved as a new item', async () => {
+  const { app, itemId } = await renderEditForm();
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Ramen');
+  await act(() => app.runCommand(deleteItem(itemId)));
+  pressButton('Save as new item');
+
+  expect(selectItemStates(app.getState())).toMatchObject([
+    { item: { name: 'Ramen', emoji: '🍜' }, costPerUse: 2500 },
+  ]);
+});
