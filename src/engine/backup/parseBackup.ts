@@ -29,6 +29,12 @@ const documentSchema = v.object({
   logs: v.array(v.unknown()),
 });
 
+/** `itemSchema` allows the empty name of a tombstone, which a backup never holds. */
+const namedItemSchema = v.object({
+  ...itemSchema.entries,
+  name: v.pipe(itemSchema.entries.name, v.regex(/\S/)),
+});
+
 function parseJson(text: string): unknown {
   // `trim` also removes a byte-order mark.
   const json = text.trim();
@@ -41,8 +47,8 @@ function parseJson(text: string): unknown {
     if (!json.includes(`"${BACKUP_FORMAT_NAME}"`)) {
       throw new BackupError('notBackup');
     }
-    const hasClosingBrackets = /\]\s*\}$/.test(json);
-    throw new BackupError(hasClosingBrackets ? 'malformed' : 'truncated');
+    const hasUnclosedBrace = json.split('{').length > json.split('}').length;
+    throw new BackupError(hasUnclosedBrace ? 'truncated' : 'malformed');
   }
 }
 
@@ -112,7 +118,7 @@ export async function parseBackup(
 
   const backup: Backup = {
     createdAt: document.createdAt,
-    items: await parseRecords('items', itemSchema),
+    items: await parseRecords('items', namedItemSchema),
     terms: await parseRecords('terms', termsSchema),
     logs: await parseRecords('logs', logSchema),
   };
