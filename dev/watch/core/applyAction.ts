@@ -4,7 +4,7 @@ import {
   type WatchMessage,
 } from '../../../src/engine/watch/messages';
 import type { SnapshotItem } from '../../../src/engine/watch/snapshot';
-import { resolveScreen } from './resolveScreen';
+import { resolveRoute, resolveScreen } from './resolveScreen';
 import {
   isHeld,
   putEntry,
@@ -25,7 +25,9 @@ interface WatchTransition {
 }
 
 /** Returns the use that a result screen or a held warning is about. */
-function getShownEntry({ queue, route }: WatchState): QueueEntry {
+function getShownEntry(state: WatchState, now: Timestamp): QueueEntry {
+  const { queue } = state;
+  const route = resolveRoute(state, now);
   const shownEntry =
     route.name === 'result'
       ? route.entry
@@ -78,8 +80,8 @@ function sendEntry(
   };
 }
 
-function sendUndo(state: WatchState): WatchTransition {
-  return sendEntry(state, toUndo(getShownEntry(state)), ROOT_ROUTE);
+function sendUndo(state: WatchState, now: Timestamp): WatchTransition {
+  return sendEntry(state, toUndo(getShownEntry(state, now)), ROOT_ROUTE);
 }
 
 // Use anyway meets `confirm` if the cooldown ended between the last redraw and the tap.
@@ -99,19 +101,23 @@ function applyUse(
         toWarnedUse(createUseEntry(useId, screen.countdown.item, now)),
       );
     case 'heldWarning':
-      return sendUse(toWarnedUse(getShownEntry(state)));
+      return sendUse(toWarnedUse(getShownEntry(state, now)));
     default:
       return { state };
   }
 }
 
-function applyWait(state: WatchState, screen: WatchScreen): WatchTransition {
+function applyWait(
+  state: WatchState,
+  screen: WatchScreen,
+  now: Timestamp,
+): WatchTransition {
   switch (screen.name) {
     case 'confirm':
     case 'warning':
       return openRoute(state, ROOT_ROUTE);
     case 'heldWarning':
-      return sendUndo(state);
+      return sendUndo(state, now);
     default:
       return { state };
   }
@@ -142,10 +148,10 @@ export function applyAction(
     case 'useAnyway':
       return applyUse(state, screen, action.useId, now);
     case 'wait':
-      return applyWait(state, screen);
+      return applyWait(state, screen, now);
     case 'undo':
       return screen.name === 'logged' || screen.name === 'savedOnWatch'
-        ? sendUndo(state)
+        ? sendUndo(state, now)
         : { state };
     case 'dismiss':
       return openRoute(state, ROOT_ROUTE);

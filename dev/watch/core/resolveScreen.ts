@@ -1,6 +1,6 @@
 import { isCooling } from '../../../src/engine/countdown';
 import type { Timestamp } from '../../../src/engine/records';
-import { MS_PER_SECOND } from '../../../src/engine/timeUnits';
+import { MS_PER_HOUR, MS_PER_SECOND } from '../../../src/engine/timeUnits';
 import type { SnapshotItem } from '../../../src/engine/watch/snapshot';
 import {
   createCountdown,
@@ -15,10 +15,19 @@ import {
   type QueueEntry,
   type WatchQueue,
 } from './watchQueue';
-import type { WatchRow, WatchScreen, WatchState } from './watchState';
+import type { Route, WatchRow, WatchScreen, WatchState } from './watchState';
 
 /** Gives the phone time to answer, and keeps the second tap of a double tap off Undo. */
 export const SENDING_DURATION_MS = MS_PER_SECOND;
+
+/** A suspended app resumes at the list, not at the Undo of an old use. */
+const RESULT_TIMEOUT_MS = MS_PER_HOUR;
+
+export function resolveRoute({ route }: WatchState, now: Timestamp): Route {
+  const isExpired =
+    route.name === 'result' && now >= route.sentAt + RESULT_TIMEOUT_MS;
+  return isExpired ? { name: 'root' } : route;
+}
 
 function findItem(queue: WatchQueue, itemId: string): SnapshotItem | undefined {
   return listItems(queue).find(item => item.id === itemId);
@@ -111,10 +120,9 @@ function resolveResultScreen(
     : { name: 'discarded', item };
 }
 
-export function resolveScreen(
-  { queue, route }: WatchState,
-  now: Timestamp,
-): WatchScreen {
+export function resolveScreen(state: WatchState, now: Timestamp): WatchScreen {
+  const { queue } = state;
+  const route = resolveRoute(state, now);
   switch (route.name) {
     case 'root':
       return resolveRootScreen(queue, now);
