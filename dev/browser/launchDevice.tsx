@@ -3,6 +3,7 @@ import type { Root } from 'react-dom/client';
 import { StyleSheet, View } from 'react-native';
 import { App } from '../../App';
 import { createRuntime } from '../../src/runtime/createRuntime';
+import { activateOnSpace } from './activateOnSpace';
 import { applyInitialState, installSample } from './applyInitialState';
 import { followBrowserSettings } from './browserSettings';
 import { setTheme } from './colorScheme';
@@ -67,6 +68,7 @@ export async function launchDevice(
   }
   followBrowserSettings(services);
   followFontScale(services);
+  document.addEventListener('keydown', activateOnSpace);
   if (parameters.rtl) {
     mirrorTextAlignment();
   }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native-paper';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { SwitchIndicator } from './SwitchIndicator';
 
 interface SwitchRowProps {
-  /** Also the switch's accessible name. */
   readonly title: string;
   readonly subtitle?: string;
   readonly icon?: IconName;
@@ -13,23 +12,19 @@ interface SwitchRowProps {
   onChange(isOn: boolean): void;
 }
 
+/** The whole row is the control, because the system switch is smaller than a touch target. */
 export function SwitchRow({
   isOn,
-  isDisabled = false,
   onChange,
   ...rowProps
 }: SwitchRowProps): ReactElement {
   return (
     <ListRow
       {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={isOn}
-          disabled={isDisabled}
-          onValueChange={onChange}
-        />
-      }
+      role="switch"
+      aria-checked={isOn}
+      trailing={<SwitchIndicator isOn={isOn} />}
+      onPress={() => onChange(!isOn)}
     />
   );
 }
