@@ -45,7 +45,11 @@ export function PaywallScreen({
         />
       }
     >
-      <PaywallHero feature={feature} currentTier={currentTier} />
+      <PaywallHero
+        feature={feature}
+        currentTier={currentTier}
+        isCompact={hasLoadFailed || lastResult !== null}
+      />
       {lastResult !== null && lastResult.outcome !== status && (
         <View onLayout={scrollToBanner}>
           <OutcomeBanner

@@ -25,7 +25,11 @@ export function useCloseOnUpgrade(tier: Tier): void {
     previousTier.current = tier;
     if (isUpgrade) {
       haptics.playEffect('success');
-      showNotice({ message: t('paywall.outcomes.purchased') });
+      showNotice({
+        message: t('paywall.outcomes.purchased', {
+          tier: t(`common.tiers.${tier}`),
+        }),
+      });
       navigation.goBack();
     }
   }, [tier, isFocused, haptics, navigation, showNotice, t]);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Tier } from '../../engine/tiers';
+import type { PaidTier, Tier } from '../../engine/tiers';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useNotice } from '../../hooks/useNotice';
@@ -17,15 +17,15 @@ import type { BillingCall } from '../../store/slices/billingSlice';
 import { useCloseOnUpgrade } from './useCloseOnUpgrade';
 import { useProducts, type ProductQuery } from './useProducts';
 
-/** A cancellation is the user's own choice and has no message. */
-export type ReportedOutcome = Exclude<
+/** The outcomes that keep the Paywall open with a banner. */
+export type BannerOutcome = Exclude<
   PurchaseOutcome | RestoreOutcome,
-  'cancelled'
+  'purchased' | 'deferred' | 'cancelled'
 >;
 
 interface CallResult {
   readonly call: BillingCall;
-  readonly outcome: ReportedOutcome;
+  readonly outcome: BannerOutcome;
 }
 
 interface Paywall {
@@ -47,19 +47,44 @@ export function usePaywall(): Paywall {
   const [lastResult, setLastResult] = useState<CallResult | null>(null);
   useCloseOnUpgrade(currentTier);
 
-  async function startCall(call: BillingCall): Promise<void> {
-    setLastResult(null);
-    const outcome =
-      call === 'restore'
-        ? await dispatch(restorePurchases())
-        : await dispatch(purchaseTier(call));
-    if (outcome === 'cancelled') {
-      return;
-    }
+  /** A call can finish after the Paywall has closed. */
+  function reportOutcome(call: BillingCall, outcome: BannerOutcome): void {
     if (navigation.isFocused()) {
       setLastResult({ call, outcome });
     } else {
       showNotice({ message: t(`paywall.outcomes.${outcome}`) });
+    }
+  }
+
+  async function startPurchase(tier: PaidTier): Promise<void> {
+    const outcome = await dispatch(purchaseTier(tier));
+    switch (outcome) {
+      case 'cancelled':
+        break;
+      case 'purchased':
+        showNotice({
+          message: t('paywall.outcomes.purchased', {
+            tier: t(`common.tiers.${tier}`),
+          }),
+        });
+        break;
+      case 'deferred':
+        showNotice({ message: t('paywall.outcomes.deferred') });
+        if (navigation.isFocused()) {
+          navigation.goBack();
+        }
+        break;
+      default:
+        reportOutcome(tier, outcome);
+    }
+  }
+
+  async function startCall(call: BillingCall): Promise<void> {
+    setLastResult(null);
+    if (call === 'restore') {
+      reportOutcome(call, await dispatch(restorePurchases()));
+    } else {
+      await startPurchase(call);
     }
   }
 

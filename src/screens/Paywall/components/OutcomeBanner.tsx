@@ -6,12 +6,10 @@ import { Button } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { Tone } from '../../../theme';
-import type { ReportedOutcome } from '../usePaywall';
+import type { BannerOutcome } from '../usePaywall';
 
-const APPEARANCES: Record<ReportedOutcome, { icon: IconName; tone: Tone }> = {
-  purchased: { icon: 'check-circle-outline', tone: 'success' },
+const APPEARANCES: Record<BannerOutcome, { icon: IconName; tone: Tone }> = {
   restored: { icon: 'check-circle-outline', tone: 'success' },
-  deferred: { icon: 'calendar-check-outline', tone: 'success' },
   pending: { icon: 'timer-sand', tone: 'accent' },
   notFound: { icon: 'information-outline', tone: 'accent' },
   unavailable: { icon: 'store-off-outline', tone: 'warning' },
@@ -21,7 +19,7 @@ const APPEARANCES: Record<ReportedOutcome, { icon: IconName; tone: Tone }> = {
 };
 
 interface OutcomeBannerProps {
-  readonly outcome: ReportedOutcome;
+  readonly outcome: BannerOutcome;
   onRetry(): void;
 }
 

@@ -6,7 +6,7 @@ const { size, spacing } = tokens;
 export const MARK_SIZE = 60;
 export const MARK_FRACTION = 0.75;
 /** In a shorter window the mark would push the second Buy button off the screen. */
-export const MARK_MIN_WINDOW_HEIGHT = 840;
+export const MARK_MIN_WINDOW_HEIGHT = 780;
 
 export const styles = StyleSheet.create({
   hero: {

@@ -34,11 +34,14 @@ interface PaywallHeroProps {
   /** The locked feature that opened the Paywall, if any. */
   readonly feature: Feature | undefined;
   readonly currentTier: Tier;
+  /** Omits the mark to make room for a banner. */
+  readonly isCompact: boolean;
 }
 
 export function PaywallHero({
   feature,
   currentTier,
+  isCompact,
 }: PaywallHeroProps): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
@@ -46,7 +49,7 @@ export function PaywallHero({
     feature ?? (currentTier === 'free' ? 'choosePlan' : 'changePlan');
   return (
     <View style={styles.hero}>
-      {height >= MARK_MIN_WINDOW_HEIGHT && (
+      {!isCompact && height >= MARK_MIN_WINDOW_HEIGHT && (
         <View style={styles.mark}>
           <Gauge fraction={MARK_FRACTION} size={MARK_SIZE}>
             <Icon name={REASON_ICONS[reason]} color="accent" />

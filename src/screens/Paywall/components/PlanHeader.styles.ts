@@ -11,11 +11,5 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  price: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.xs,
-  },
+  price: { flexShrink: 1 },
 });

@@ -38,10 +38,10 @@ export function PlanHeader({
           style={styles.price}
         >
           <AppText variant="subtitle" isTabular>
-            {price}
-          </AppText>
-          <AppText variant="small" color="textSecondary">
-            {t('paywall.perMonth')}
+            {price}{' '}
+            <AppText variant="small" color="textSecondary">
+              {t('paywall.perMonth')}
+            </AppText>
           </AppText>
         </AccessibleGroup>
       )}

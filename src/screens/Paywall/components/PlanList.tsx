@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Card } from '../../../components/Card';
 import {
   REQUIRED_TIER,
   TIERS,
@@ -9,7 +10,6 @@ import {
 } from '../../../engine/tiers';
 import { useLayout } from '../../../hooks/useLayout';
 import type { BillingCall } from '../../../store/slices/billingSlice';
-import { Card } from '../../../components/Card';
 import type { ProductQuery } from '../useProducts';
 import { BenefitList } from './BenefitList';
 import { PlanAction } from './PlanAction';

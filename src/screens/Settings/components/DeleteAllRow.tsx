@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { useCommand } from '../../../hooks/useCommand';
@@ -53,12 +53,11 @@ export function DeleteAllRow(): ReactElement {
           <>
             <Button
               label={t('settings.deleteAll.second.keep')}
-              variant="tonal"
               onPress={closeDialog}
             />
             <Button
               label={t('settings.deleteAll.second.confirm')}
-              variant="danger"
+              variant="dangerText"
               onPress={confirmDeletion}
             />
           </>

@@ -7,6 +7,7 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { styles } from './RemindersSection.styles';
 import { useReminderSettings } from './useReminderSettings';
 
 const TOGGLES = [
@@ -31,6 +32,7 @@ export function RemindersSection(): ReactElement {
             label={t('settings.reminders.openSettings')}
             variant="onTint"
             isCompact
+            style={styles.bannerButton}
             onPress={reminders.openNotificationSettings}
           />
         </Banner>

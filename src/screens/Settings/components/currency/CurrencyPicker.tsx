@@ -39,7 +39,7 @@ export function CurrencyPicker({
           isLabelHidden
           icon="magnify"
           label={t('settings.currency.search')}
-          placeholder={t('settings.currency.search')}
+          placeholder={t('settings.currency.searchPlaceholder')}
           value={query}
           autoCapitalize="none"
           autoCorrect={false}
