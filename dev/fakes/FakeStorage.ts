@@ -15,7 +15,6 @@ interface WriteFailure {
 export class FakeStorage extends Emitter<string> implements KeyValueStorage {
   readonly entries: Map<string, string>;
   writeCount = 0;
-  removeCount = 0;
   private remainingReadFailures = 0;
   private writeFailure: WriteFailure | null = null;
 
@@ -45,7 +44,6 @@ export class FakeStorage extends Emitter<string> implements KeyValueStorage {
   }
 
   removeKey(key: string): void {
-    this.removeCount += 1;
     this.entries.delete(key);
     this.notifyListeners(key);
   }
