@@ -1,30 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import { findSmallTargets, findViolations } from './support/accessibility';
 import { test } from './support/HomePage';
 import { expect } from './support/test';
 
-const MIN_TARGET_SIZE = 44;
-
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
-async function findViolations(page: Page) {
-  return (await new AxeBuilder({ page }).analyze()).violations;
-}
-
-function findSmallTargets(page: Page) {
-  return page
-    .locator('button, [role=tab], [role=radio]')
-    .evaluateAll(
-      (targets, minSize) =>
-        targets
-          .filter(
-            target =>
-              Math.min(target.clientWidth, target.clientHeight) < minSize,
-          )
-          .map(target => target.outerHTML),
-      MIN_TARGET_SIZE,
-    );
-}
 
 for (const theme of ['light', 'dark'] as const) {
   test(`Home and the use sheet have no axe finding in ${theme}`, async ({
