@@ -1,6 +1,7 @@
 import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
 import type { Root } from 'react-dom/client';
 import { StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
 import { createRuntime } from '../../src/runtime/createRuntime';
 import { activateOnSpace } from './activateOnSpace';
@@ -70,8 +71,11 @@ export async function launchDevice(
   followFontScale(services);
   document.addEventListener('keydown', activateOnSpace);
   if (parameters.rtl) {
+    document.body.dir = 'rtl'; // Modals render outside the root view.
     mirrorTextAlignment();
   }
+  // On by default only on phones. Without it, hidden tabs stay in the focus order.
+  enableScreens();
 
   const device = createDevice(services);
   const startup = device.runtime.start();
