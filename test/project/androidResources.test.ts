@@ -6,7 +6,7 @@ import {
 import { listCaptures, readProjectFile } from './support/projectFiles';
 
 const modules = ['app', 'common', 'wear'].map(readGradleModule);
-const [, common] = modules;
+const [app, common, wear] = modules;
 
 function listXmlPaths(module: GradleModule) {
   return module.filePaths.filter(filePath => filePath.endsWith('.xml'));
@@ -86,6 +86,13 @@ describe.each(modules)('module $name', module => {
     expect(listMissing(colors, themeColors)).toEqual([]);
   });
 });
+
+it.each([app, wear])(
+  'defines the app name in module $name, where no library can override it',
+  module => {
+    expect(listDefinitions(module)).toContain('string/app_name');
+  },
+);
 
 it('has no unused resource', () => {
   const references = modules.flatMap(module => [

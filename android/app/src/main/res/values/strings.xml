@@ -1,5 +1,8 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
+    <!-- Not in the common module, where another library's app_name could override it. -->
+    <string name="app_name" translatable="false">Bide</string>
+
     <string name="channel_halfway">Halfway reminders</string>
     <string name="channel_end">End reminders</string>
 

@@ -1,5 +1,7 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
+    <string name="app_name" translatable="false">Bide</string>
+
     <string name="ready">✓ Ready</string>
     <string name="ready_spoken">Ready</string>
     <string name="time_left">%1$s left</string>
