@@ -105,6 +105,11 @@ describe.each([app, wear])('application module $name', ({ buildScript }) => {
     expect(buildScript).toContain('implementation(project(":common"))');
   });
 
+  it('optimizes releases with R8', () => {
+    expect(buildScript).toContain('minifyEnabled = true');
+    expect(buildScript).toContain('"proguard-android-optimize.txt"');
+  });
+
   it('signs releases with the upload key only', () => {
     const scripts = buildScript + readProjectFile('android/signing.gradle');
 
