@@ -121,6 +121,23 @@ it('lets the main activity resize and rotate', () => {
   ).toEqual([]);
 });
 
+it('keeps a purchase sheet open when the launcher reopens the app', () => {
+  expect(
+    listAttributeValues(app.manifest, 'activity', 'android:launchMode'),
+  ).toEqual(['singleTop']);
+});
+
+it('protects the job service with the permission that JobScheduler requires', () => {
+  const service = app.manifest.find(
+    ({ attributes }) =>
+      attributes['android:name'] === '.background.ReconcileJobService',
+  );
+
+  expect(service?.attributes['android:permission']).toBe(
+    'android.permission.BIND_JOB_SERVICE',
+  );
+});
+
 it('restores alarms after each event that cancels or invalidates them', () => {
   expect(
     listComponentValues(app, '.alarms.AlarmResetReceiver', 'action'),

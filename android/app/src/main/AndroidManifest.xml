@@ -7,10 +7,10 @@
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
     <uses-permission android:name="com.android.vending.BILLING" />
 
-    <!-- Reminders and widgets. "replace" drops the maxSdkVersion that background fetch merges in. -->
+    <!-- Reminders, widgets and the hourly job. -->
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
-    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="replace" />
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
 
     <!-- Haptics. -->
     <uses-permission android:name="android.permission.VIBRATE" />
@@ -35,11 +35,12 @@
         android:theme="@style/Theme.Bide"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
 
+        <!-- Not singleTask, which closes Play's purchase sheet on return from a banking app. -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
-            android:launchMode="singleTask"
+            android:launchMode="singleTop"
             android:resizeableActivity="true"
             android:theme="@style/Theme.Bide.Splash"
             android:windowSoftInputMode="adjustResize">
@@ -94,6 +95,11 @@
             </intent-filter>
             <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_medium_info" />
         </receiver>
+
+        <service
+            android:name=".background.ReconcileJobService"
+            android:exported="false"
+            android:permission="android.permission.BIND_JOB_SERVICE" />
 
         <!-- Exported so that Google Play services can bind it. -->
         <service android:name=".watch.WatchListenerService" android:exported="true">
