@@ -21,6 +21,9 @@ function getRestoredRecords<T extends LedgerRecord>(
       restored.push({ ...record, dirty: true });
     } else if (isTombstone(local)) {
       restored.push({ ...record, updatedAt: version, dirty: true });
+    } else if (!local.dirty) {
+      // Only a dirty record survives the pull of a deletion that predates the restore.
+      restored.push({ ...local, dirty: true });
     }
   }
   return restored;

@@ -99,6 +99,20 @@ describe('a restore', () => {
     }
   });
 
+  it('survives an unseen deletion of the records that the device still had', async () => {
+    const { first, second, itemId } = await startSyncedPair();
+    await first.logUse(itemId, { note: 'birthday' });
+    const backupText = await saveBackupText(first);
+    await first.runCommand(deleteAllData());
+    await syncInOrder(first);
+    await second.advanceTime(MS_PER_HOUR);
+    await restoreBackupText(second, backupText);
+    await syncInOrder(second, first);
+    for (const app of [first, second]) {
+      expect(app.getItemState(itemId)).toMatchObject(RESTORED_STATE);
+    }
+  });
+
   it('does not outrank a later deletion', async () => {
     const { cloud, first, itemId, backupText } = await startPairWithBackup();
     const newPhone = await startProApp(new FakeSyncStore(cloud));

@@ -14,7 +14,7 @@ import {
   restoreBackupText,
   saveBackupText,
 } from '../../support/sync/backupFiles';
-import { getItemNames } from '../../support/sync/syncedApps';
+import { getItemNames, startSyncedPair } from '../../support/sync/syncedApps';
 import { startTestApp } from '../../support/TestApp';
 
 async function startAppWithSample() {
@@ -76,6 +76,15 @@ describe('opening a backup', () => {
       preview: { changes: { itemCount: 1, useCount: 2 } },
     });
     expect(getItemNames(app)).toEqual(['Coffee']);
+  });
+
+  it('counts no change for records that are present and synced', async () => {
+    const { first } = await startSyncedPair();
+    expect(
+      await openBackupText(first, await saveBackupText(first)),
+    ).toMatchObject({
+      preview: { changes: { itemCount: 0, useCount: 0 } },
+    });
   });
 
   it('reports progress', async () => {
