@@ -5,7 +5,7 @@ import { useStyles } from './BackupSheet.styles';
 
 interface RestoreProgressProps {
   readonly label: string;
-  /** From 0 to 1. Undefined for the commit, which is one atomic step. */
+  /** From 0 to 1. Reading the file (0) and the atomic commit (undefined) are indeterminate. */
   readonly fraction?: number;
 }
 
@@ -18,7 +18,7 @@ export function RestoreProgress({
     <View style={styles.progress}>
       <ProgressBar
         aria-label={label}
-        indeterminate={fraction === undefined}
+        indeterminate={!fraction}
         progress={fraction}
         style={styles.progressBar}
       />

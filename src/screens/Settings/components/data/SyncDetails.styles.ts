@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     // Aligns with the title of the row above.
     paddingStart: spacing.md + iconSize.lg + spacing.smd,
     paddingEnd: spacing.md,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.smd,
   },
 });
