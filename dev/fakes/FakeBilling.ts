@@ -1,4 +1,7 @@
-import type { Entitlement } from '../../src/engine/entitlement';
+import {
+  FREE_ENTITLEMENT,
+  type Entitlement,
+} from '../../src/engine/entitlement';
 import type { Timestamp } from '../../src/engine/records';
 import { compareTiers, type PaidTier, type Tier } from '../../src/engine/tiers';
 import { MS_PER_DAY } from '../../src/engine/timeUnits';
@@ -34,11 +37,6 @@ interface BillingState {
 }
 
 const BILLING_PERIOD_MS = 30 * MS_PER_DAY;
-const FREE_ENTITLEMENT: Entitlement = {
-  tier: 'free',
-  expiresAt: null,
-  willRenew: false,
-};
 const PRODUCTS: readonly Product[] = [
   { tier: 'plus', displayPrice: '$1.99' },
   { tier: 'pro', displayPrice: '$3.99' },

@@ -14,6 +14,12 @@ export interface CachedEntitlement extends Entitlement {
   readonly checkedAt: Timestamp;
 }
 
+export const FREE_ENTITLEMENT: Entitlement = {
+  tier: 'free',
+  expiresAt: null,
+  willRenew: false,
+};
+
 const CACHE_TTL_MS = 7 * MS_PER_DAY;
 
 /** A renewing subscription outlives `expiresAt`, because a renewal is invisible offline. */

@@ -1,6 +1,7 @@
 import type { MonthIndex } from './calendar';
 
-export const TIERS = ['free', 'plus', 'pro'] as const;
+export const PAID_TIERS = ['plus', 'pro'] as const;
+export const TIERS = ['free', ...PAID_TIERS] as const;
 export type Tier = (typeof TIERS)[number];
 export type PaidTier = Exclude<Tier, 'free'>;
 

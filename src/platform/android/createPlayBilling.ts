@@ -1,5 +1,5 @@
 import type { Entitlement } from '../../engine/entitlement';
-import type { PaidTier } from '../../engine/tiers';
+import { PAID_TIERS, type PaidTier } from '../../engine/tiers';
 import {
   BillingError,
   PRODUCT_IDS,
@@ -8,7 +8,7 @@ import {
   type PurchaseResult,
 } from '../../services/Billing';
 import type { Unsubscribe } from '../../services/Subscribable';
-import { readNativeFailure } from '../ios/nativeFailure';
+import { readNativeFailure } from '../nativeFailure';
 import type {
   PlayOffer,
   PlayPurchase,
@@ -20,7 +20,6 @@ import {
   deriveEntitlement,
   findReplacement,
   listSubscriptions,
-  PAID_TIERS,
   type Subscription,
 } from './playPurchases';
 

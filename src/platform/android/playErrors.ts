@@ -1,5 +1,5 @@
 import { BillingError, type BillingErrorCode } from '../../services/Billing';
-import { readNativeFailure } from '../ios/nativeFailure';
+import { readNativeFailure } from '../nativeFailure';
 
 /** By Play's response name. Any other failure is `refused`. */
 const ERROR_CODES: ReadonlyMap<string, BillingErrorCode> = new Map([

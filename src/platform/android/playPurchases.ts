@@ -1,12 +1,10 @@
 import type { Entitlement } from '../../engine/entitlement';
-import { compareTiers, type PaidTier } from '../../engine/tiers';
+import { PAID_TIERS, compareTiers, type PaidTier } from '../../engine/tiers';
 import { PRODUCT_IDS } from '../../services/Billing';
 import type {
   PlayPurchase,
   PlayReplacement,
 } from '../specs/NativePlayBillingAndroid';
-
-export const PAID_TIERS: readonly PaidTier[] = ['plus', 'pro'];
 
 export interface Subscription extends PlayPurchase {
   readonly tier: PaidTier;

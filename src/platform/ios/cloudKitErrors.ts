@@ -1,8 +1,8 @@
 import { MS_PER_SECOND } from '../../engine/timeUnits';
 import type { SyncErrorCode } from '../../services/SyncStore';
 import { SyncError } from '../../services/SyncStore';
-import type { NativeFailure } from './nativeFailure';
-import { readNativeFailure } from './nativeFailure';
+import type { NativeFailure } from '../nativeFailure';
+import { readNativeFailure } from '../nativeFailure';
 
 /** Keyed by `CKError.Code`. */
 const SYNC_ERROR_CODES: Readonly<Partial<Record<string, SyncErrorCode>>> = {

@@ -1,5 +1,5 @@
-import type { Entitlement } from '../../engine/entitlement';
-import type { PaidTier } from '../../engine/tiers';
+import { FREE_ENTITLEMENT, type Entitlement } from '../../engine/entitlement';
+import { PAID_TIERS, type PaidTier } from '../../engine/tiers';
 import { compareTiers } from '../../engine/tiers';
 import type {
   Billing,
@@ -11,14 +11,7 @@ import { BillingError, PRODUCT_IDS } from '../../services/Billing';
 import type { Spec, StoreKitTransaction } from '../specs/NativeStoreKitIOS';
 import { toUnsubscribe } from '../toUnsubscribe';
 import { findHighestEntitlement } from './findHighestEntitlement';
-import { readNativeFailure } from './nativeFailure';
-
-const PAID_TIERS: readonly PaidTier[] = ['plus', 'pro'];
-const FREE_ENTITLEMENT: Entitlement = {
-  tier: 'free',
-  expiresAt: null,
-  willRenew: false,
-};
+import { readNativeFailure } from '../nativeFailure';
 
 /** Every other StoreKit error is worth a retry. */
 const PERMANENT_ERROR_CODES: Readonly<

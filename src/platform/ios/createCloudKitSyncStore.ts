@@ -7,7 +7,7 @@ import type {
 import { SyncError } from '../../services/SyncStore';
 import type { Spec } from '../specs/NativeCloudKitIOS';
 import { throwSyncError } from './cloudKitErrors';
-import { readNativeFailure } from './nativeFailure';
+import { readNativeFailure } from '../nativeFailure';
 import { pushCloudKitRecords } from './pushCloudKitRecords';
 
 /** Half of CloudKit's approximate limit of 400 records a request. */

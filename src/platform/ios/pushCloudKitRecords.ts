@@ -7,7 +7,7 @@ import type {
   Spec,
 } from '../specs/NativeCloudKitIOS';
 import { createSyncError } from './cloudKitErrors';
-import { readNativeFailure } from './nativeFailure';
+import { readNativeFailure } from '../nativeFailure';
 
 const MAX_SAVE_ATTEMPTS = 5;
 
