@@ -56,7 +56,7 @@ export function CostField({
     <TextField
       {...fieldProps}
       value={text}
-      prefix={format.symbol}
+      prefix={formatter.getCurrencySymbol(currency)}
       hint={result.isValid ? getHint(result.value) : undefined}
       error={visibleError && getErrorMessage(visibleError)}
       inputMode={format.fractionDigits === 0 ? 'numeric' : 'decimal'}

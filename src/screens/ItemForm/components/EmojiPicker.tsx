@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TextField } from '../../../components/TextField';
+import { SearchField } from '../../../components/SearchField';
 import { getGroupEmoji, type EmojiGroupId } from '../emoji/emojiCatalog';
 import { searchEmoji } from '../emoji/searchEmoji';
 import { EmojiGrid } from './EmojiGrid';
@@ -30,16 +30,9 @@ export function EmojiPicker({
   return (
     <>
       <View style={styles.search}>
-        <TextField
-          isLabelHidden
-          icon="magnify"
+        <SearchField
           label={t('itemForm.emoji.search')}
-          placeholder={t('itemForm.emoji.search')}
           value={queryText}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          clearButtonMode="while-editing"
           onChangeText={setQueryText}
         />
       </View>
