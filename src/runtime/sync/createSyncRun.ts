@@ -1,7 +1,7 @@
 import { selectSyncState } from '../../store/selectors/syncSelectors';
 import type { AppStore, Command, RootState } from '../../store/types';
 
-export class SyncCancelledError extends Error {
+class SyncCancelledError extends Error {
   constructor() {
     super('Sync was disabled or device.sync was replaced during the run');
     this.name = 'SyncCancelledError';
