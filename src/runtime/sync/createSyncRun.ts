@@ -27,11 +27,12 @@ export function createSyncRun(
   canSync: () => boolean,
 ): SyncRun {
   let expectedSyncState = selectSyncState(store.getState());
+  let wasCancelled = false;
 
   function isCancelled(): boolean {
-    return (
-      !canSync() || selectSyncState(store.getState()) !== expectedSyncState
-    );
+    wasCancelled ||=
+      !canSync() || selectSyncState(store.getState()) !== expectedSyncState;
+    return wasCancelled;
   }
 
   function throwIfCancelled(): void {
