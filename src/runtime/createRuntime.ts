@@ -6,6 +6,7 @@ import { selectStorageStatus } from '../store/selectors/dataSelectors';
 import type { AppStore } from '../store/types';
 import { createSerialTask } from './createSerialTask';
 import { startReconciler, type Reconciler } from './startReconciler';
+import { subscribeToDayChange } from './subscribeToDayChange';
 import {
   startSyncScheduler,
   type SyncScheduler,
@@ -71,6 +72,8 @@ export function createRuntime(services: Services): Runtime {
 
   const subscriptions = [
     services.billing.subscribe(checkEntitlement),
+    // Otherwise the cache expires in an app that stays open, or when the clock is set.
+    subscribeToDayChange(store, checkEntitlement),
     services.lifecycle.subscribe(() => {
       if (services.lifecycle.isForeground()) {
         start();
