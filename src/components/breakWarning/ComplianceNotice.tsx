@@ -32,26 +32,31 @@ export function ComplianceNotice({
   const isCurrentMonth = useAppSelector(selectCurrentMonth) === month;
   const before = formatPercent(rateBefore);
   const after = formatPercent(rateAfter);
-  const monthLabel =
-    !isCurrentMonth &&
-    renderFigure(
-      t('useItem.compliance.month', { month: formatMonthYear(month) }),
-    );
+
+  function addMonth(message: string): string {
+    return isCurrentMonth
+      ? message
+      : t('useItem.compliance.inMonth', {
+          message,
+          month: formatMonthYear(month),
+        });
+  }
 
   if (rateBefore === null || rateBefore === 0) {
     const outcome = rateBefore === rateAfter ? 'stays' : 'becomes';
     return (
       <Banner
         icon="trending-neutral"
-        message={t(`useItem.compliance.${outcome}`, { rate: after })}
-      >
-        {monthLabel}
-      </Banner>
+        message={addMonth(t(`useItem.compliance.${outcome}`, { rate: after }))}
+      />
     );
   }
 
   return (
-    <Banner icon="trending-down" message={t('useItem.compliance.drops')}>
+    <Banner
+      icon="trending-down"
+      message={addMonth(t('useItem.compliance.drops'))}
+    >
       {rateBefore === rateAfter ? (
         renderFigure(t('useItem.compliance.dropsSlightly'))
       ) : (
@@ -66,7 +71,6 @@ export function ComplianceNotice({
           {renderFigure(after)}
         </View>
       )}
-      {monthLabel}
     </Banner>
   );
 }

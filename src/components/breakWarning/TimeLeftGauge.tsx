@@ -6,6 +6,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useGaugeLabel } from '../../hooks/useGaugeLabel';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
+import { MAX_FONT_SCALE_IN_GAUGE } from '../Gauge.styles';
 import { ItemGauge } from '../ItemGauge';
 import { styles } from './BreakWarning.styles';
 import { useTimeLeftAtUse } from './useTimeLeftAtUse';
@@ -27,7 +28,13 @@ export function TimeLeftGauge({ forecast }: TimeLeftGaugeProps): ReactElement {
 
   const caption = (
     <>
-      <AppText variant="title" isTabular>
+      <AppText
+        variant="title"
+        isTabular
+        maxFontSizeMultiplier={
+          isLargeText ? undefined : MAX_FONT_SCALE_IN_GAUGE
+        }
+      >
         {formatTimeLeft(remainingMs)}
       </AppText>
       <AppText variant="caption" color="textSecondary">

@@ -47,7 +47,7 @@ export function HomeScreen(): ReactElement {
       contentStyle={hasFloatingButton && styles.contentAboveAddButton}
     >
       {hasCorruptionNotice && <CorruptionNotice />}
-      {heldUse && <HeldUsePrompt key={heldUse.id} heldUse={heldUse} />}
+      {heldUse && <HeldUsePrompt heldUse={heldUse} />}
       {hasItems ? (
         <>
           <SavingsCard {...figures} />

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Gauge } from '../../../components/Gauge';
+import { MAX_FONT_SCALE_IN_GAUGE } from '../../../components/Gauge.styles';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLayout } from '../../../hooks/useLayout';
 import { styles } from './ComplianceRing.styles';
 
 const RING_SIZE = 72;
-const MAX_FONT_SCALE_IN_RING = 1.1;
 
 interface ComplianceRingProps {
   /** Null when the month has no uses. */
@@ -24,7 +24,7 @@ export function ComplianceRing({ percent }: ComplianceRingProps): ReactElement {
       variant="subtitle"
       color="onSavings"
       isTabular
-      maxFontSizeMultiplier={isLargeText ? undefined : MAX_FONT_SCALE_IN_RING}
+      maxFontSizeMultiplier={isLargeText ? undefined : MAX_FONT_SCALE_IN_GAUGE}
     >
       {rate}
     </AppText>

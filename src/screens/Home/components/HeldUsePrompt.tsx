@@ -42,9 +42,17 @@ export function HeldUsePrompt({
 
   const { item } = forecast.itemState;
   const title = t('useItem.warning.earlierTitle', { name: item.name });
+  // An answer closes the sheet too, so that a double tap cannot answer the next held use.
+  const closeSheet = (): void => setIsPostponed(true);
   const confirmUse = (): void => {
     if (runCommand(confirmHeldUse(heldUse)).ok) {
       showLoggedFeedback(item, heldUse.id);
+      closeSheet();
+    }
+  };
+  const discardUse = (): void => {
+    if (runCommand(discardHeldUse(heldUse)).ok) {
+      closeSheet();
     }
   };
 
@@ -65,13 +73,8 @@ export function HeldUsePrompt({
         isOpen={isFocused && isForeground && !isPostponed}
         title={title}
         isTitleHidden
-        footer={
-          <WarningButtons
-            onWait={() => runCommand(discardHeldUse(heldUse))}
-            onUseAnyway={confirmUse}
-          />
-        }
-        onClose={() => setIsPostponed(true)}
+        footer={<WarningButtons onWait={discardUse} onUseAnyway={confirmUse} />}
+        onClose={closeSheet}
       >
         <BreakWarning title={title} forecast={forecast} />
         <Banner

@@ -13,5 +13,6 @@ export const styles = StyleSheet.create({
   startColumn: { alignItems: 'flex-start' },
   endColumn: { alignItems: 'flex-end' },
   spaced: { gap: tokens.spacing.xs },
+  timeLeft: { flexShrink: 0 },
   wrappingText: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -57,7 +57,12 @@ export function ItemRowText({
     </AppText>
   );
   const status = isCooling ? (
-    <AppText variant="bodyStrong" color="accent" isTabular>
+    <AppText
+      variant="bodyStrong"
+      color="accent"
+      isTabular
+      style={styles.timeLeft}
+    >
       {formatTimeLeft(remainingMs)}
     </AppText>
   ) : (

@@ -23,6 +23,9 @@ const SECTION_ICONS = {
   cooling: { icon: 'snowflake', iconColor: 'accent' },
 } as const;
 
+/** One move animates every row between its two positions, most of them off screen in a longer list. */
+const MAX_ANIMATED_ROW_COUNT = 12;
+
 const CELL_ANIMATIONS = {
   layout: LinearTransition.duration(tokens.duration.glide),
   entering: FadeIn.duration(tokens.duration.glide),
@@ -43,7 +46,11 @@ export const ItemSections = memo(function ItemSectionsView({
   const rowLayout = useRowLayout();
   const openItemIdRef = useRef<string | null>(null);
   const { formatCount } = useFormatter();
-  const animations = useReducedMotion() ? undefined : CELL_ANIMATIONS;
+  const isMotionReduced = useReducedMotion();
+  const isLongList =
+    sections.ready.length + sections.cooling.length > MAX_ANIMATED_ROW_COUNT;
+  const animations =
+    isMotionReduced || isLongList ? undefined : CELL_ANIMATIONS;
 
   function renderCell(key: string, content: ReactElement): ReactElement {
     return (

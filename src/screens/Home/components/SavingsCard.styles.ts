@@ -18,4 +18,5 @@ export const useStyles = createStyles(({ colors, radius, spacing }) => ({
   inlineSavings: { flex: 1, marginEnd: 0, paddingEnd: 0 },
   titleRow: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   title: { flexShrink: 1 },
+  amount: { maxWidth: '100%' },
 }));
