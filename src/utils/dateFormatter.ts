@@ -77,13 +77,14 @@ export function createDateFormatter(
   uses24HourClock: boolean,
   zone: TimeZone,
 ): DateFormatter {
+  // Months are Gregorian in the engine, so their names must be too. Hermes on iOS ignores
+  // `calendar: 'gregory'`, so the calendar is set through the locale's Unicode extension.
+  const gregorianLocale = `${locale.split('-u-')[0]}-u-ca-gregory`;
   // Named zones fail in Hermes, so instants are shifted and formatted as UTC.
-  // Months are Gregorian in the engine, so their names must be too.
   const getFormat = memoizeByKey(
     (pattern: Pattern) =>
-      new Intl.DateTimeFormat(locale, {
+      new Intl.DateTimeFormat(gregorianLocale, {
         ...PATTERNS[pattern],
-        calendar: 'gregory',
         timeZone: 'UTC',
       }),
   );
