@@ -1,23 +1,26 @@
 import { nanoid } from 'nanoid';
 import { Platform } from 'react-native';
 import type { Services } from '../services/Services';
+import { cacheTextFiles } from './android/cacheTextFiles';
 import { createPlayBilling } from './android/createPlayBilling';
 import { DialogDateTimePicker } from './android/DialogDateTimePicker';
 import { appLifecycle } from './appLifecycle';
+import { createDocumentFiles } from './createDocumentFiles';
 import { createLocalReminders } from './createLocalReminders';
 import { createMmkvStorage } from './createMmkvStorage';
 import { createSystemPreferences } from './createSystemPreferences';
-import { documentFiles } from './documentFiles';
 import { createDriveSyncStore } from './drive/createDriveSyncStore';
 import { homeLink } from './homeLink';
 import { CompactDateTimePicker } from './ios/CompactDateTimePicker';
 import { createAppStoreBilling } from './ios/createAppStoreBilling';
 import { createCloudKitSyncStore } from './ios/createCloudKitSyncStore';
+import { createNativeTextFiles } from './ios/createNativeTextFiles';
 import NativeCloudKitIOS from './specs/NativeCloudKitIOS';
 import NativeDriveAuthAndroid from './specs/NativeDriveAuthAndroid';
 import NativePlayBillingAndroid from './specs/NativePlayBillingAndroid';
 import NativeReminders from './specs/NativeReminders';
 import NativeStoreKitIOS from './specs/NativeStoreKitIOS';
+import NativeTextFilesIOS from './specs/NativeTextFilesIOS';
 import NativeWidgets from './specs/NativeWidgets';
 import { systemClock } from './systemClock';
 import { systemHaptics } from './systemHaptics';
@@ -25,7 +28,7 @@ import { watchLink } from './watchLink';
 
 type PlatformServices = Pick<
   Services,
-  'billing' | 'syncStore' | 'DateTimePicker'
+  'billing' | 'files' | 'syncStore' | 'DateTimePicker'
 >;
 
 function requireModule<T>(nativeModule: T | null, name: string): T {
@@ -42,6 +45,11 @@ function createIosServices(): PlatformServices {
     billing: createAppStoreBilling(
       requireModule(NativeStoreKitIOS, 'NativeStoreKitIOS'),
     ),
+    files: createDocumentFiles(
+      createNativeTextFiles(
+        requireModule(NativeTextFilesIOS, 'NativeTextFilesIOS'),
+      ),
+    ),
     syncStore: createCloudKitSyncStore(
       requireModule(NativeCloudKitIOS, 'NativeCloudKitIOS'),
     ),
@@ -54,6 +62,7 @@ function createAndroidServices(): PlatformServices {
     billing: createPlayBilling(
       requireModule(NativePlayBillingAndroid, 'NativePlayBillingAndroid'),
     ),
+    files: createDocumentFiles(cacheTextFiles),
     syncStore: createDriveSyncStore({
       auth: requireModule(NativeDriveAuthAndroid, 'NativeDriveAuthAndroid'),
     }),
@@ -65,7 +74,6 @@ export function createServices(): Services {
   return {
     ...(Platform.OS === 'ios' ? createIosServices() : createAndroidServices()),
     clock: systemClock,
-    files: documentFiles,
     haptics: systemHaptics,
     homeLink,
     lifecycle: appLifecycle,

@@ -1,10 +1,4 @@
 import {
-  CachesDirectoryPath,
-  readFile,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
-import {
   errorCodes,
   isErrorWithCode,
   keepLocalCopy,
@@ -12,13 +6,17 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import type { Files, PickedFile, TextFile } from '../services/Files';
+import type { TextFiles } from './TextFiles';
 
 function isCancellation(error: unknown): boolean {
   return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
 }
 
 /** Reads through a temporary copy, because a provider's URI is not a file path. */
-async function readDocument(uri: string): Promise<string> {
+async function readDocument(
+  textFiles: TextFiles,
+  uri: string,
+): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import' }],
     destination: 'cachesDirectory',
@@ -26,22 +24,21 @@ async function readDocument(uri: string): Promise<string> {
   if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   }
-  const path = decodeURIComponent(copy.localUri);
   try {
-    return await readFile(path, 'utf8');
+    return await textFiles.readFile(copy.localUri);
   } finally {
-    await unlink(path);
+    await textFiles.deleteFile(copy.localUri);
   }
 }
 
-async function pickFile(): Promise<PickedFile | null> {
+async function pickFile(textFiles: TextFiles): Promise<PickedFile | null> {
   try {
     // No type filter: providers report JSON under several MIME types.
     const [{ uri, name, size }] = await pick();
     return {
       name: name ?? '',
       sizeBytes: size ?? 0,
-      readText: () => readDocument(uri),
+      readText: () => readDocument(textFiles, uri),
     };
   } catch (error) {
     if (isCancellation(error)) {
@@ -51,16 +48,14 @@ async function pickFile(): Promise<PickedFile | null> {
   }
 }
 
-async function saveFile({
-  name,
-  mimeType,
-  text,
-}: TextFile): Promise<'saved' | 'cancelled'> {
-  const path = `${CachesDirectoryPath}/${name}`;
-  await writeFile(path, text, 'utf8');
+async function saveFile(
+  textFiles: TextFiles,
+  { name, mimeType, text }: TextFile,
+): Promise<'saved' | 'cancelled'> {
+  const uri = await textFiles.writeTemporaryFile(name, text);
   try {
     const [{ error }] = await saveDocuments({
-      sourceUris: [encodeURI(`file://${path}`)],
+      sourceUris: [uri],
       fileName: name,
       mimeType,
       copy: true,
@@ -75,8 +70,13 @@ async function saveFile({
     }
     throw error;
   } finally {
-    await unlink(path);
+    await textFiles.deleteFile(uri);
   }
 }
 
-export const documentFiles: Files = { pickFile, saveFile };
+export function createDocumentFiles(textFiles: TextFiles): Files {
+  return {
+    pickFile: () => pickFile(textFiles),
+    saveFile: file => saveFile(textFiles, file),
+  };
+}
