@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -14,6 +14,9 @@ type TabName = keyof TabParamList;
 
 /** Four labels must fit 320 points. iOS enlarges one on a long press, as in its own tab bars. */
 const MAX_LABEL_FONT_SCALE = 1.25;
+
+/** iOS has no trait for `tablist`, and announces tabs only inside a `tabbar`. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 const TAB_ICONS: Record<TabName, { selected: IconName; unselected: IconName }> =
   {
@@ -56,7 +59,10 @@ export function TabBar({
       role="navigation"
       style={[isWide ? styles.rail : styles.bar, safeArea]}
     >
-      <View role="tablist" style={isWide ? styles.railTabs : styles.barTabs}>
+      <View
+        accessibilityRole={TAB_LIST_ROLE}
+        style={isWide ? styles.railTabs : styles.barTabs}
+      >
         {state.routes.map((route, index) => {
           const name = route.name as TabName;
           const label = t(`common.tabs.${name}`);
