@@ -28,6 +28,8 @@ const TOPICS = {
   ],
 } as const;
 
+type Topic = (typeof TOPICS)[keyof typeof TOPICS][number];
+
 export function LegalScreen({
   route,
   navigation,
@@ -37,7 +39,7 @@ export function LegalScreen({
   const { page } = route.params;
   const otherPage = page === 'terms' ? 'privacy' : 'terms';
   const provider = t(`sync.providers.${syncStore.provider}`);
-  const topics = TOPICS[page].map(({ key, icon }) => ({
+  const topics = TOPICS[page].map(({ key, icon }: Topic) => ({
     icon,
     title: t(`legal.${key}.title`),
     body: t(`legal.${key}.body`, { provider }),

@@ -3,11 +3,13 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
-import { TextField } from '../../../../components/TextField';
+import { SearchField } from '../../../../components/SearchField';
 import { usePreferences } from '../../../../hooks/usePreferences';
 import { CurrencyOption } from './CurrencyOption';
 import { styles } from './CurrencyPicker.styles';
 import { searchCurrencies, type Currency } from './searchCurrencies';
+
+const COMMON_CODES = ['USD', 'EUR', 'GBP', 'JPY'];
 
 interface CurrencyPickerProps {
   readonly selectedCode: string;
@@ -23,7 +25,7 @@ export function CurrencyPicker({
   const listRef = useRef<FlashListRef<Currency>>(null);
   const [query, setQuery] = useState('');
   const matches = useMemo(
-    () => searchCurrencies(query, [selectedCode, deviceCode]),
+    () => searchCurrencies(query, [selectedCode, deviceCode, ...COMMON_CODES]),
     [query, selectedCode, deviceCode],
   );
 
@@ -35,16 +37,10 @@ export function CurrencyPicker({
   return (
     <>
       <View style={styles.search}>
-        <TextField
-          isLabelHidden
-          icon="magnify"
+        <SearchField
           label={t('settings.currency.search')}
           placeholder={t('settings.currency.searchPlaceholder')}
           value={query}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          clearButtonMode="while-editing"
           onChangeText={changeQuery}
         />
       </View>
