@@ -10,6 +10,7 @@ export async function findViolations(page: Page) {
 export function findSmallTargets(page: Page) {
   return page
     .locator('button, [role=tab], [role=radio], [role=switch]')
+    .filter({ visible: true })
     .evaluateAll(
       (targets, minSize) =>
         targets
