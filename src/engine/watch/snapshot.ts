@@ -6,7 +6,7 @@ import type { WatchAnswer } from './answers';
 import { PROTOCOL_VERSION } from './messages';
 
 /** WatchConnectivity refuses messages over 65,536 bytes. */
-export const MAX_SNAPSHOT_BYTES = 60_000;
+const MAX_SNAPSHOT_BYTES = 60_000;
 
 export interface SnapshotItem extends Countdown {
   readonly id: string;
