@@ -31,6 +31,16 @@ body,
   padding-bottom: var(--inset-bottom, env(safe-area-inset-bottom)) !important;
 }
 
+/*
+ * Navigators hide an inactive screen with `display: none`, in which FlashList measures every
+ * row as 0 and mounts them all. This keeps the screen's layout, as a phone does.
+ */
+[style*='display: none']:is([aria-hidden], :has(> [aria-hidden])) {
+  display: flex !important;
+  content-visibility: hidden;
+  clip-path: inset(50%);
+}
+
 .date-time-field {
   box-sizing: border-box;
   max-width: 100%;
