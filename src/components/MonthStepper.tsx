@@ -12,7 +12,7 @@ import { styles } from './MonthStepper.styles';
 /** The longest month name must fit between the buttons at 320 points. */
 const MAX_LABEL_FONT_SCALE = 1.5;
 
-interface MonthStepperProps {
+export interface MonthStepperProps {
   readonly month: MonthIndex;
   readonly bounds: MonthBounds;
   onChange(month: MonthIndex): void;

@@ -1,12 +1,12 @@
 import type { Money } from '../engine/records';
+import { orderTotals } from '../engine/totals';
 import { selectSettings } from '../store/selectors/dataSelectors';
 import { useAppSelector } from './useAppSelector';
 import { useFormatter } from './useFormatter';
 
-/** Returns `formatTotals`: one text per currency, or zero in the user's currency if there is none. */
+/** Returns `formatTotals`, which gives one text per currency, and at least one. */
 export function useTotalsFormatter(): (totals: readonly Money[]) => string[] {
   const { formatMoney } = useFormatter();
   const currency = useAppSelector(state => selectSettings(state).currency);
-  return totals =>
-    (totals.length > 0 ? totals : [{ amount: 0, currency }]).map(formatMoney);
+  return totals => orderTotals(totals, currency).map(formatMoney);
 }

@@ -18,7 +18,7 @@ interface BarColumnProps {
   readonly fraction: number;
   readonly accessibilityLabel: string;
   readonly isSelected: boolean;
-  onPress(): void;
+  onPress?(): void;
 }
 
 export function BarColumn({

@@ -19,7 +19,7 @@ export const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
-  label: { flexShrink: 1 },
+  label: { flex: 1, minWidth: 0 },
   values: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -14,6 +14,8 @@ import { COLUMNS_INSET, styles } from './SavingsChart.styles';
 interface SavingsChartProps {
   readonly trend: SavingsTrend;
   readonly selectedMonth: MonthIndex;
+  /** Earlier months cannot be selected. They keep their column, but get no row. */
+  readonly firstMonth: MonthIndex;
   /** True where charts of several currencies stand together. */
   readonly hasCurrencyInTitle?: boolean;
   onSelectMonth(month: MonthIndex): void;
@@ -23,6 +25,7 @@ interface SavingsChartProps {
 export function SavingsChart({
   trend: { currency, months },
   selectedMonth,
+  firstMonth,
   hasCurrencyInTitle = false,
   onSelectMonth,
 }: SavingsChartProps): ReactElement {
@@ -43,6 +46,9 @@ export function SavingsChart({
       'caption',
       { count: months.length, inset: COLUMNS_INSET },
     );
+  const shownMonths = months.filter(
+    ({ month }) => hasColumns || month >= firstMonth,
+  );
   const Bar = hasColumns ? BarColumn : BarRow;
   const formatLabel = hasColumns ? formatShortMonth : formatMonthYear;
   const formatValue = hasColumns ? formatShortMoney : formatMoney;
@@ -54,7 +60,7 @@ export function SavingsChart({
         aria-label={title}
         style={hasColumns && styles.columns}
       >
-        {months.map(({ month, amount }, index) => {
+        {shownMonths.map(({ month, amount }, index) => {
           const value = formatValue({ amount, currency });
           return (
             <Bar
@@ -64,7 +70,9 @@ export function SavingsChart({
               fraction={amount / maxAmount}
               accessibilityLabel={`${formatMonthYear(month)}, ${value}`}
               isSelected={month === selectedMonth}
-              onPress={() => onSelectMonth(month)}
+              onPress={
+                month >= firstMonth ? () => onSelectMonth(month) : undefined
+              }
             />
           );
         })}

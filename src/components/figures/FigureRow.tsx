@@ -6,7 +6,7 @@ import type { TextVariant } from '../../theme';
 import { Card } from '../Card';
 import { styles, TILE_GAP } from './FigureRow.styles';
 import { FigureTile, type Figure } from './FigureTile';
-import { TILE_PADDING } from './FigureTile.styles';
+import { TILE_INSET } from './FigureTile.styles';
 
 /** Largest first. */
 const VALUE_VARIANTS = ['display', 'headline', 'title', 'subtitle'] as const;
@@ -19,7 +19,7 @@ interface FigureRowProps {
 }
 
 function getTileCells(count: number): Cells {
-  return { count, inset: 2 * TILE_PADDING * count + TILE_GAP * (count - 1) };
+  return { count, inset: TILE_INSET * count + TILE_GAP * (count - 1) };
 }
 
 /** Tiles side by side. Long values shrink and then stack, so that no amount wraps. */
@@ -27,10 +27,13 @@ export function FigureRow({ figures, variant }: FigureRowProps): ReactElement {
   const { isLargeText } = useLayout();
   const canFitText = useTextFit();
   const values = figures.flatMap(figure => figure.values);
+  const labels = figures.map(figure => figure.label);
+  const inlineCells = getTileCells(figures.length);
   const isInline =
     !isLargeText &&
-    canFitText(values, 'subtitle', getTileCells(figures.length));
-  const cells = getTileCells(isInline ? figures.length : 1);
+    canFitText(labels, 'overline', inlineCells) &&
+    canFitText(values, 'subtitle', inlineCells);
+  const cells = isInline ? inlineCells : getTileCells(1);
   const fittingVariant = VALUE_VARIANTS.slice(
     VALUE_VARIANTS.indexOf(variant),
   ).find(candidate => canFitText(values, candidate, cells));

@@ -1,21 +1,20 @@
 import { StyleSheet } from 'react-native';
 import { tokens } from '../../theme';
 
-const { radius, spacing } = tokens;
+const { iconSize, radius, spacing } = tokens;
 
-export const TILE_PADDING = spacing.md;
+/** The padding and the chevron, which a tile's values cannot use. */
+export const TILE_INSET = spacing.md + iconSize.sm + spacing.sm;
 
 export const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     gap: spacing.xxs,
-    padding: TILE_PADDING,
+    paddingVertical: spacing.md,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.sm,
     borderRadius: radius.card,
   },
-  labelRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginEnd: -spacing.smd,
-  },
-  label: { flexShrink: 1 },
+  valueRow: { flexDirection: 'row', alignItems: 'center' },
+  values: { flex: 1 },
 });

@@ -33,18 +33,18 @@ export function FigureTile({
       onPress={onPress}
       style={styles.tile}
     >
-      <View style={styles.labelRow}>
-        <AppText variant="overline" color="textSecondary" style={styles.label}>
-          {label}
-        </AppText>
+      <AppText variant="overline" color="textSecondary">
+        {label}
+      </AppText>
+      <View style={styles.valueRow}>
+        <View style={styles.values}>
+          {values.map((value, index) => (
+            <AppText key={index} variant={variant} color={color} isTabular>
+              {value}
+            </AppText>
+          ))}
+        </View>
         {onPress && <Icon name="chevron-right" size="sm" />}
-      </View>
-      <View>
-        {values.map((value, index) => (
-          <AppText key={index} variant={variant} color={color} isTabular>
-            {value}
-          </AppText>
-        ))}
       </View>
       <AppText variant="caption" color="textSecondary">
         {caption}

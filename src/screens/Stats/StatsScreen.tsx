@@ -5,13 +5,14 @@ import { OverviewLayout } from '../../components/OverviewLayout';
 import { Screen } from '../../components/Screen';
 import { EmptyStats } from './components/EmptyStats';
 import { HistoryList } from './components/HistoryList';
-import { MonthOverview } from './components/MonthOverview';
+import { MonthCharts } from './components/MonthCharts';
+import { MonthTotals } from './components/MonthTotals';
 import { useStats } from './useStats';
 
 export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
-  const stats = useStats();
-  const { month, bounds, history, hasLogs, setMonth } = stats;
+  const { stats, delayedStats, setMonth } = useStats();
+  const { month, bounds, summary, hasLogs } = stats;
   const title = t('common.tabs.Stats');
 
   if (!hasLogs) {
@@ -31,9 +32,20 @@ export function StatsScreen(): ReactElement {
       }
     >
       <OverviewLayout
-        overview={<MonthOverview stats={stats} />}
+        overview={
+          <>
+            <MonthTotals month={month} summary={summary} />
+            {delayedStats && (
+              <MonthCharts stats={delayedStats} onSelectMonth={setMonth} />
+            )}
+          </>
+        }
         renderList={header => (
-          <HistoryList month={month} entries={history} header={header} />
+          <HistoryList
+            stats={delayedStats}
+
+            header={header}
+          />
         )}
       />
     </Screen>

@@ -1,13 +1,17 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { MonthIndex } from '../../engine/calendar';
 import { useActiveTabSelector } from '../../hooks/useActiveTabSelector';
+import { useDelayedValue } from '../../hooks/useDelayedValue';
 import type { RequestedMonth } from '../../store/selectors/monthSelectors';
 import {
   selectMonthStats,
   type MonthStats,
 } from '../../store/selectors/statsSelectors';
 
-export interface Stats extends MonthStats {
+interface Stats {
+  readonly stats: MonthStats;
+  /** For the charts and History, so that a tap shows the totals first. Null in the first frame. */
+  readonly delayedStats: MonthStats | null;
   setMonth(month: MonthIndex): void;
 }
 
@@ -16,11 +20,15 @@ export function useStats(): Stats {
   const stats = useActiveTabSelector(state =>
     selectMonthStats(state, requestedMonth),
   );
+  const delayedStats = useDelayedValue(stats);
 
-  /** The tab stays mounted for weeks, so on the current month it follows the calendar. */
-  function setMonth(month: MonthIndex): void {
-    setRequestedMonth(month === stats.bounds.lastMonth ? null : month);
-  }
+  // The tab stays mounted for weeks, so on the current month it follows the calendar.
+  const currentMonth = stats.bounds.lastMonth;
+  const setMonth = useCallback(
+    (month: MonthIndex) =>
+      setRequestedMonth(month === currentMonth ? null : month),
+    [currentMonth],
+  );
 
-  return { ...stats, setMonth };
+  return { stats, delayedStats, setMonth };
 }

@@ -3,8 +3,10 @@ import { listCredits } from '../../engine/creditList';
 import { getMonthBounds, listHistory } from '../../engine/history';
 import { getSavingsTrends, getTrendEndMonth } from '../../engine/savingsTrend';
 import type { PeriodSummary } from '../../engine/summary';
+import { putCurrencyFirst } from '../../engine/totals';
 import type { RootState } from '../types';
 import { createAppSelector } from './createAppSelector';
+import { selectSettings } from './dataSelectors';
 import { selectCurrentMonth, selectZone } from './environmentSelectors';
 import { selectItemStates } from './itemSelectors';
 import {
@@ -40,8 +42,9 @@ const selectTrendEndMonth = createAppSelector(
 );
 
 const selectTrends = createAppSelector(
-  [selectItemStates, selectTrendEndMonth, selectZone],
-  getSavingsTrends,
+  [selectItemStates, selectTrendEndMonth, selectZone, selectSettings],
+  (states, endMonth, zone, { currency }) =>
+    putCurrencyFirst(getSavingsTrends(states, endMonth, zone), currency),
 );
 
 const selectHistory = createAppSelector(

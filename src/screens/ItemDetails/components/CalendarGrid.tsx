@@ -24,7 +24,6 @@ export function CalendarGrid({ calendar }: CalendarGridProps): ReactElement {
     'aria-hidden': true,
     isCentered: true,
     maxFontSizeMultiplier: MAX_CELL_FONT_SCALE,
-    style: styles.cell,
   };
 
   return (
@@ -36,6 +35,7 @@ export function CalendarGrid({ calendar }: CalendarGridProps): ReactElement {
             {...textProps}
             variant="caption"
             color="textSecondary"
+            style={styles.weekday}
           >
             {formatWeekday(weekday, 'narrow')}
           </AppText>
@@ -45,11 +45,16 @@ export function CalendarGrid({ calendar }: CalendarGridProps): ReactElement {
         <View key={weekIndex} style={styles.week}>
           {week.map((day, columnIndex) =>
             day !== null && (getUseCount(day) > 0 || day.dayIndex === today) ? (
-              <View key={columnIndex} style={[styles.cell, styles.markedCell]}>
+              <View key={columnIndex} style={styles.markedCell}>
                 <MarkedDay day={day} isToday={day.dayIndex === today} />
               </View>
             ) : (
-              <AppText key={columnIndex} {...textProps} variant="small">
+              <AppText
+                key={columnIndex}
+                {...textProps}
+                variant="small"
+                style={styles.plainCell}
+              >
                 {day && formatCount(day.dayOfMonth)}
               </AppText>
             ),

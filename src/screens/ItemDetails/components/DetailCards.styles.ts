@@ -7,5 +7,4 @@ export const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
   columns: { flexDirection: 'row', gap: spacing.md },
   column: { flex: 1 },
-  calendarCard: { padding: spacing.sm },
 });

@@ -53,6 +53,9 @@ export function MarkedDay({ day, isToday }: MarkedDayProps): ReactElement {
         {formatCount(day.dayOfMonth)}
       </AppText>
       <View style={styles.icons}>
+        {kinds.length === 0 && (
+          <Icon name="circle-medium" size="sm" color="accent" />
+        )}
         {kinds.map(kind => (
           <Icon
             key={kind}

@@ -8,6 +8,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import type { MonthIndex } from '../../../engine/calendar';
 import type { CreditList } from '../../../engine/creditList';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsFirstFrame } from '../../../hooks/useIsFirstFrame';
 import { CreditRow, type CreditRowProps } from './CreditRow';
 import { styles } from './CreditSections.styles';
 
@@ -50,11 +51,12 @@ export function CreditSections({
   const { t } = useTranslation();
   const { formatCount, formatMonth } = useFormatter();
   const rows = useMemo(() => credits && buildRows(credits), [credits]);
+  const isFirstFrame = useIsFirstFrame();
   const title = t('savings.earned.title');
 
   return (
     <FlashList
-      data={rows}
+      data={isFirstFrame ? null : rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       maintainVisibleContentPosition={{ disabled: true }}

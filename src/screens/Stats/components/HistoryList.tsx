@@ -9,22 +9,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CardSegment } from '../../../components/CardSegment';
-import { EmptyCard } from '../../../components/EmptyCard';
-import { LockedBlock } from '../../../components/LockedBlock';
-import { SectionLabel } from '../../../components/SectionLabel';
-import type { MonthIndex } from '../../../engine/calendar';
 import type { HistoryEntry } from '../../../engine/history';
 import { useDeleteEntry } from '../../../hooks/useDeleteEntry';
-import { useFormatter } from '../../../hooks/useFormatter';
+import type { MonthStats } from '../../../store/selectors/statsSelectors';
+import { HistoryHeading } from './HistoryHeading';
 import { styles } from './HistoryList.styles';
 import { HistoryRow } from './HistoryRow';
 import { SwipeToDelete } from './SwipeToDelete';
 import type { OpenRowRef } from './useSwipeReveal';
 
 interface HistoryListProps {
-  readonly month: MonthIndex;
-  /** Null if the tier locks the month. */
-  readonly entries: readonly HistoryEntry[] | null;
+  /** Null shows only `header`. */
+  readonly stats: MonthStats | null;
   /** Scrolls with the list, above its heading. */
   readonly header: ReactNode;
 }
@@ -33,18 +29,13 @@ function getEntryKey({ log }: HistoryEntry): string {
   return log.id;
 }
 
-export function HistoryList({
-  month,
-  entries,
-  header,
-}: HistoryListProps): ReactElement {
+export function HistoryList({ stats, header }: HistoryListProps): ReactElement {
   const { t } = useTranslation();
-  const { formatCount, formatMonth } = useFormatter();
   const deleteEntry = useDeleteEntry();
   const openRowRef: OpenRowRef = useRef(null);
   const listRef = useRef<FlashListRef<HistoryEntry>>(null);
   useScrollToTop(listRef);
-  const entryCount = entries?.length ?? 0;
+  const entryCount = stats?.history?.length ?? 0;
 
   const renderEntry = useCallback<ListRenderItem<HistoryEntry>>(
     ({ item: entry, index }) => (
@@ -67,11 +58,10 @@ export function HistoryList({
     [deleteEntry, entryCount],
   );
 
-  const title = t('stats.history.title');
   return (
     <FlashList
       ref={listRef}
-      data={entries}
+      data={stats?.history}
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -80,24 +70,7 @@ export function HistoryList({
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          {entries === null ? (
-            <LockedBlock
-              feature="fullHistory"
-              title={title}
-              description={t('stats.history.locked')}
-            />
-          ) : (
-            <SectionLabel
-              label={title}
-              icon="history"
-              detail={formatCount(entryCount)}
-            />
-          )}
-          {entries?.length === 0 && (
-            <EmptyCard
-              message={t('stats.noUses', { month: formatMonth(month) })}
-            />
-          )}
+          {stats && <HistoryHeading stats={stats} />}
         </View>
       }
       ListFooterComponent={

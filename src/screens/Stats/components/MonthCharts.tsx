@@ -1,28 +1,30 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { SavingsChart } from '../../../components/charts/SavingsChart';
+import type { MonthIndex } from '../../../engine/calendar';
 import { getUseCount } from '../../../engine/ranking';
-import type { Stats } from '../useStats';
+import type { MonthStats } from '../../../store/selectors/statsSelectors';
 import { CategoryComplianceCard } from './CategoryComplianceCard';
 import { ItemComplianceCard } from './ItemComplianceCard';
-import { MonthTotals } from './MonthTotals';
 
-interface MonthOverviewProps {
-  readonly stats: Stats;
+interface MonthChartsProps {
+  readonly stats: MonthStats;
+  onSelectMonth(month: MonthIndex): void;
 }
 
-export function MonthOverview({
-  stats: { month, summary, trends, setMonth },
-}: MonthOverviewProps): ReactElement {
+function MonthChartsView({
+  stats: { month, bounds, summary, trends },
+  onSelectMonth,
+}: MonthChartsProps): ReactElement {
   return (
     <>
-      <MonthTotals month={month} summary={summary} />
       {trends.map(trend => (
         <SavingsChart
           key={trend.currency}
           trend={trend}
           selectedMonth={month}
+          firstMonth={bounds.firstMonth}
           hasCurrencyInTitle={trends.length > 1}
-          onSelectMonth={setMonth}
+          onSelectMonth={onSelectMonth}
         />
       ))}
       {getUseCount(summary) > 0 && (
@@ -34,3 +36,5 @@ export function MonthOverview({
     </>
   );
 }
+
+export const MonthCharts = memo(MonthChartsView);
