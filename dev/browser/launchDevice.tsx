@@ -17,6 +17,7 @@ import {
 } from './Device';
 import './device.css';
 import { mirrorTextAlignment } from './mirrorTextAlignment';
+import { orderFocusByPosition } from './focusOrder';
 import type { AddressParameters } from './parameters';
 import { ICON_FONT_FAMILY, setTextScale } from './textScale';
 
@@ -76,6 +77,7 @@ export async function launchDevice(
   }
   // On by default only on phones. Without it, hidden tabs stay in the focus order.
   enableScreens();
+  orderFocusByPosition();
 
   const device = createDevice(services);
   const startup = device.runtime.start();
