@@ -7,7 +7,10 @@ const baseURL = `http://localhost:${port}`;
 const viteOptions = '--config dev/vite.config.mts --logLevel error';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: [
+    { name: 'tests', testDir: 'test/browser' },
+    { name: 'screenshots', testDir: 'test/screenshots' },
+  ],
   outputDir: `node_modules/.cache/bide/${port}/results`,
   fullyParallel: true,
   workers: 2,
