@@ -33,6 +33,10 @@ export interface ItemState extends Countdown {
   readonly validUntil: Timestamp;
 }
 
+function getRecordDate(record: Terms | UsageLog): Timestamp {
+  return 'usedAt' in record ? record.usedAt : record.at;
+}
+
 /**
  * Records dated after the horizon are ignored. It reaches the last-written record so
  * that a clock set back forgets nothing, and no further so that a use made under a
@@ -43,13 +47,14 @@ function getHorizon(
   allTerms: readonly Terms[],
   now: Timestamp,
 ): Timestamp {
+  const latestRecords = [...allTerms.slice(-1), ...liveLogs.slice(-1)];
+  if (latestRecords.every(record => getRecordDate(record) <= now)) {
+    return now;
+  }
   const lastWritten = [...allTerms, ...liveLogs].reduce((latest, record) =>
     compareWriteOrder(record, latest) > 0 ? record : latest,
   );
-  return Math.max(
-    now,
-    'usedAt' in lastWritten ? lastWritten.usedAt : lastWritten.at,
-  );
+  return Math.max(now, getRecordDate(lastWritten));
 }
 
 /** A broken log counts as kept once no cycle covers it. Kept never turns broken. */
