@@ -14,8 +14,12 @@ export const useStyles = createStyles(
       boxShadow: shadow.card,
     },
     divider: {
+      position: 'absolute',
+      top: 0,
+      start: spacing.md,
+      end: spacing.md,
       height: StyleSheet.hairlineWidth,
-      marginHorizontal: spacing.md,
+      pointerEvents: 'none',
       backgroundColor: colors.track,
     },
   }),

@@ -19,8 +19,8 @@ export function CardSegment({
     <View
       style={[styles.segment, isFirst && styles.first, isLast && styles.last]}
     >
-      {!isFirst && <View style={styles.divider} />}
       {children}
+      {!isFirst && <View style={styles.divider} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { MonthIndex } from '../engine/calendar';
 import type { MonthBounds } from '../engine/history';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -15,12 +15,14 @@ const MAX_LABEL_FONT_SCALE = 1.5;
 export interface MonthStepperProps {
   readonly month: MonthIndex;
   readonly bounds: MonthBounds;
+  readonly style?: StyleProp<ViewStyle>;
   onChange(month: MonthIndex): void;
 }
 
 export function MonthStepper({
   month,
   bounds,
+  style,
   onChange,
 }: MonthStepperProps): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +32,7 @@ export function MonthStepper({
   const hasNext = month < bounds.lastMonth;
 
   return (
-    <View style={styles.stepper}>
+    <View style={[styles.stepper, style]}>
       <IconButton
         icon="chevron-left"
         color={hasPrevious ? 'accent' : 'outline'}

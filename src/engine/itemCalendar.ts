@@ -9,9 +9,7 @@ import {
 } from './calendar';
 import type { ItemState } from './replay';
 import { summarizeItem, type UseCounts } from './summary';
-import { MS_PER_DAY } from './timeUnits';
-
-const DAYS_PER_WEEK = 7;
+import { DAYS_PER_WEEK, MS_PER_DAY } from './timeUnits';
 
 export interface CalendarDay extends UseCounts {
   readonly dayIndex: DayIndex;

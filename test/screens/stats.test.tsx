@@ -52,13 +52,13 @@ test('Stats moves to the new month when the current one ends', async () => {
 
   await act(() => app.advanceTime(11 * MS_PER_DAY));
 
-  expect(screen.getByText('No uses in February')).toBeOnTheScreen();
+  expect(await screen.findByText('No uses in February')).toBeOnTheScreen();
 });
 
 test('item details close when their item is deleted elsewhere', async () => {
   const { app, itemId } = await renderStats();
   await pressButton(/^Takeout, 1 of 1/);
-  expect(screen.getByText('Total saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Total saved')).toBeOnTheScreen();
 
   await act(() => app.runCommand(deleteItem(itemId)));
 

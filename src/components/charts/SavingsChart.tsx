@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MonthIndex } from '../../engine/calendar';
+import { HUNDREDTHS_PER_UNIT } from '../../engine/input/costFormat';
+import type { Money } from '../../engine/records';
 import type { SavingsTrend } from '../../engine/savingsTrend';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
@@ -21,7 +23,7 @@ interface SavingsChartProps {
   onSelectMonth(month: MonthIndex): void;
 }
 
-/** Columns, or rows where the amounts are too wide for columns. A bar selects its month. */
+/** Amounts too wide for a column are rounded, and failing that get rows. A bar selects its month. */
 export function SavingsChart({
   trend: { currency, months },
   selectedMonth,
@@ -39,19 +41,31 @@ export function SavingsChart({
     ? t('stats.trend.titleWithCurrency', { currency })
     : t('stats.trend.title');
   const maxAmount = Math.max(...months.map(({ amount }) => amount));
-  const hasColumns =
-    !isLargeText &&
-    canFitText(
-      months.map(({ amount }) => formatShortMoney({ amount, currency })),
-      'caption',
-      { count: months.length, inset: COLUMNS_INSET },
-    );
+
+  function formatRoundedMoney({ amount }: Money): string {
+    const wholeUnits = Math.round(amount / HUNDREDTHS_PER_UNIT);
+    return formatShortMoney({
+      amount: wholeUnits * HUNDREDTHS_PER_UNIT,
+      currency,
+    });
+  }
+
+  const formatColumnValue = [formatShortMoney, formatRoundedMoney].find(
+    formatAmount =>
+      !isLargeText &&
+      canFitText(
+        months.map(({ amount }) => formatAmount({ amount, currency })),
+        'caption',
+        { count: months.length, inset: COLUMNS_INSET },
+      ),
+  );
+  const hasColumns = formatColumnValue !== undefined;
   const shownMonths = months.filter(
     ({ month }) => hasColumns || month >= firstMonth,
   );
   const Bar = hasColumns ? BarColumn : BarRow;
   const formatLabel = hasColumns ? formatShortMonth : formatMonthYear;
-  const formatValue = hasColumns ? formatShortMoney : formatMoney;
+  const formatValue = formatColumnValue ?? formatMoney;
 
   return (
     <Card title={title}>
@@ -61,14 +75,14 @@ export function SavingsChart({
         style={hasColumns && styles.columns}
       >
         {shownMonths.map(({ month, amount }, index) => {
-          const value = formatValue({ amount, currency });
+          const money = { amount, currency };
           return (
             <Bar
               key={index}
               label={formatLabel(month)}
-              value={value}
+              value={formatValue(money)}
               fraction={amount / maxAmount}
-              accessibilityLabel={`${formatMonthYear(month)}, ${value}`}
+              accessibilityLabel={`${formatMonthYear(month)}, ${formatMoney(money)}`}
               isSelected={month === selectedMonth}
               onPress={
                 month >= firstMonth ? () => onSelectMonth(month) : undefined

@@ -7,6 +7,7 @@ import { EmptyStats } from './components/EmptyStats';
 import { HistoryList } from './components/HistoryList';
 import { MonthCharts } from './components/MonthCharts';
 import { MonthTotals } from './components/MonthTotals';
+import { styles } from './StatsScreen.styles';
 import { useStats } from './useStats';
 
 export function StatsScreen(): ReactElement {
@@ -28,7 +29,12 @@ export function StatsScreen(): ReactElement {
       title={title}
       isScrollable={false}
       headerActions={
-        <MonthStepper month={month} bounds={bounds} onChange={setMonth} />
+        <MonthStepper
+          month={month}
+          bounds={bounds}
+          style={styles.stepper}
+          onChange={setMonth}
+        />
       }
     >
       <OverviewLayout

@@ -25,7 +25,7 @@ export function DetailCards({ itemState }: DetailCardsProps): ReactElement {
     <View style={isWide ? styles.columns : styles.stack}>
       <View style={columnStyle}>
         <StatusCard itemState={itemState} />
-        <ItemFigureTiles figures={figures} />
+        {!isFirstFrame && <ItemFigureTiles figures={figures} />}
         {!isFirstFrame && trend && (
           <SavingsChart
             trend={trend}

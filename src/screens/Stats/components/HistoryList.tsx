@@ -18,6 +18,9 @@ import { HistoryRow } from './HistoryRow';
 import { SwipeToDelete } from './SwipeToDelete';
 import type { OpenRowRef } from './useSwipeReveal';
 
+/** About four rows beyond each edge. A change of month renders every mounted row again. */
+const DRAW_DISTANCE = 250;
+
 interface HistoryListProps {
   /** Null shows only `header`. */
   readonly stats: MonthStats | null;
@@ -63,6 +66,7 @@ export function HistoryList({ stats, header }: HistoryListProps): ReactElement {
       ref={listRef}
       data={stats?.history}
       renderItem={renderEntry}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getEntryKey}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
