@@ -1,3 +1,4 @@
+import { MAX_TIMESTAMP } from './limits';
 import type { Item, Ledger, Terms, Timestamp, UsageLog } from './records';
 
 export function createLedger(itemId: string): Ledger {
@@ -40,7 +41,12 @@ function compareTerms(left: Terms, right: Terms): number {
   return left.at - right.at || compareWriteOrder(left, right);
 }
 
-/** The `updatedAt` of the next write: above every record in `ledger`, whatever the clock says. */
+/** Saturates, so that a received record at `MAX_TIMESTAMP` cannot make later writes invalid. */
+export function incrementVersion(version: Timestamp): Timestamp {
+  return Math.min(version + 1, MAX_TIMESTAMP);
+}
+
+/** The `updatedAt` of the next write: above every record in `ledger`, even if `now` is lower. */
 export function getNextVersion(ledger: Ledger, now: Timestamp): Timestamp {
   let newest = ledger.item?.updatedAt ?? 0;
   for (const terms of ledger.terms) {
@@ -49,7 +55,7 @@ export function getNextVersion(ledger: Ledger, now: Timestamp): Timestamp {
   for (const log of ledger.logs) {
     newest = Math.max(newest, log.updatedAt);
   }
-  return Math.max(now, newest + 1);
+  return Math.max(now, incrementVersion(newest));
 }
 
 function upsertSorted<T extends Terms | UsageLog>(

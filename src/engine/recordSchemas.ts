@@ -1,10 +1,14 @@
 import * as v from 'valibot';
-import { MAX_COOLDOWN_SECONDS, MAX_COST, MIN_COOLDOWN_SECONDS } from './limits';
+import {
+  MAX_COOLDOWN_SECONDS,
+  MAX_COST,
+  MAX_TIMESTAMP,
+  MIN_COOLDOWN_SECONDS,
+  MIN_TIMESTAMP,
+} from './limits';
 import { CATEGORIES } from './records';
 
 // The schemas omit `dirty`, so parsing a record yields the fields that leave the device.
-
-const MAX_TIMESTAMP = Date.UTC(9999, 11, 31);
 
 /** In UTF-16 code units. Forms enforce the stricter limits in graphemes. */
 export const MAX_TEXT_LENGTH = 4000;
@@ -22,7 +26,10 @@ function createIntegerSchema(
 }
 
 export const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
-export const timestampSchema = createIntegerSchema(0, MAX_TIMESTAMP);
+export const timestampSchema = createIntegerSchema(
+  MIN_TIMESTAMP,
+  MAX_TIMESTAMP,
+);
 export const currencySchema = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/));
 const costSchema = createIntegerSchema(0, MAX_COST);
 const textSchema = v.pipe(v.string(), v.maxLength(MAX_TEXT_LENGTH));

@@ -1,5 +1,5 @@
 import { isNewerVersion } from '../cloudRecord';
-import { upsertRecords } from '../ledger';
+import { incrementVersion, upsertRecords } from '../ledger';
 import { mergeRecordSet } from '../mergeRecordSet';
 import type { Ledger, LedgerRecord, RecordSet, Timestamp } from '../records';
 import { isTombstone } from '../restore';
@@ -30,7 +30,7 @@ function resolveConflict<T extends LedgerRecord>(
     return local;
   }
   if (isRestoredAfterDeletion(local, pulled, restoredAt)) {
-    return { ...local, updatedAt: restoredAt + 1 };
+    return { ...local, updatedAt: incrementVersion(restoredAt) };
   }
   // An identical pulled record acknowledges a dirty one.
   return local.dirty || isNewerVersion(pulledEnvelope, localEnvelope)

@@ -1,4 +1,5 @@
 import { findLog } from '../../engine/ledger';
+import { MIN_TIMESTAMP } from '../../engine/limits';
 import {
   applyLogCorrection,
   applyLogDeletion,
@@ -19,7 +20,7 @@ export interface LogUseRequest extends Omit<UseRequest, 'usedAt'> {
   readonly usedAt?: Timestamp;
 }
 
-export type LogUseStatus = UseStatus | 'inFuture';
+export type LogUseStatus = UseStatus | 'inFuture' | 'tooEarly';
 
 /** A sheet creates `request.id` once, when it opens, so that a double tap logs once. */
 export function logUse(request: LogUseRequest): Command<LogUseStatus> {
@@ -28,6 +29,9 @@ export function logUse(request: LogUseRequest): Command<LogUseStatus> {
     const { itemId, usedAt = now } = request;
     if (usedAt > now) {
       return 'inFuture';
+    }
+    if (usedAt < MIN_TIMESTAMP) {
+      return 'tooEarly';
     }
     const ledger = selectLedger(getState(), itemId);
     if (ledger === undefined) {
