@@ -4,8 +4,14 @@ import {
   type MonthIndex,
   type TimeZone,
 } from './calendar';
-import { applyUse, assessUse, type UseAssessment } from './logChanges';
-import type { Ledger, Timestamp } from './records';
+import { MIN_TIMESTAMP } from './limits';
+import {
+  applyUse,
+  assessUse,
+  findPreviousUse,
+  type UseAssessment,
+} from './logChanges';
+import type { Hundredths, Ledger, Timestamp } from './records';
 import { replayLedger, type ItemState } from './replay';
 import { getComplianceRate, summarizeItem, summarizePeriod } from './summary';
 
@@ -13,6 +19,8 @@ export interface UseForecast {
   readonly assessment: UseAssessment;
   /** When the item would be Ready again. In the past for a use dated long enough ago. */
   readonly readyAt: Timestamp;
+  /** The earned or upcoming saving that the use would cancel, or 0. */
+  readonly forfeitedAmount: Hundredths;
   /** The month of the use, which the two rates describe. */
   readonly month: MonthIndex;
   readonly rateBefore: number | null;
@@ -30,6 +38,16 @@ interface ForecastInput {
 
 const FORECAST_LOG_ID = 'forecast';
 
+/** The earned or upcoming credit of the cycle that `logId` opened, or 0. */
+function getCreditAmount(
+  { credits, upcomingCredits }: ItemState,
+  logId: string | undefined,
+): Hundredths {
+  return (
+    [...credits, ...upcomingCredits].find(({ id }) => id === logId)?.amount ?? 0
+  );
+}
+
 /**
  * Applies the use to a copy of `ledger`, so a sheet shows exactly what confirming
  * will do. Returns null if the item is deleted.
@@ -37,19 +55,27 @@ const FORECAST_LOG_ID = 'forecast';
 export function forecastUse({
   ledger,
   states,
-  usedAt,
+  usedAt: requestedTime,
   now,
   zone,
 }: ForecastInput): UseForecast | null {
+  // A date picker can report a time that no log can hold.
+  const usedAt = Math.max(requestedTime, MIN_TIMESTAMP);
   const result = applyUse(
     ledger,
     { id: FORECAST_LOG_ID, usedAt, warned: true },
     now,
   );
+  const stateBefore = replayLedger(ledger, now);
   const stateAfter = replayLedger(result.ledger, now);
-  if (stateAfter === null || stateAfter.cooldownEndsAt === null) {
+  if (
+    stateBefore === null ||
+    stateAfter === null ||
+    stateAfter.cooldownEndsAt === null
+  ) {
     return null;
   }
+  const previousUseId = findPreviousUse(ledger, usedAt)?.id;
   const month = getMonthIndex(usedAt, zone);
   const range = getMonthRange(month, zone);
 
@@ -62,6 +88,9 @@ export function forecastUse({
   return {
     assessment: assessUse(ledger, usedAt),
     readyAt: stateAfter.cooldownEndsAt,
+    forfeitedAmount:
+      getCreditAmount(stateBefore, previousUseId) -
+      getCreditAmount(stateAfter, previousUseId),
     month,
     rateBefore: getRate(states),
     rateAfter: getRate(

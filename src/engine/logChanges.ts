@@ -33,7 +33,8 @@ export interface UseRequest extends LogDetails {
 /** `ignored`: the id is already stored or the item is deleted. */
 export type UseStatus = 'logged' | 'warningRequired' | 'ignored';
 
-function findPreviousUse(
+/** The last live log dated no later than `usedAt`. */
+export function findPreviousUse(
   ledger: Ledger,
   usedAt: Timestamp,
 ): UsageLog | undefined {

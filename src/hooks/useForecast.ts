@@ -1,7 +1,6 @@
 import { useEffect, useReducer } from 'react';
 import { forecastUse, type UseForecast } from '../engine/forecastUse';
-import { findInterruptedCredit } from '../engine/findInterruptedCredit';
-import type { Hundredths, Timestamp } from '../engine/records';
+import type { Timestamp } from '../engine/records';
 import type { ItemState } from '../engine/replay';
 import { MS_PER_MINUTE } from '../engine/timeUnits';
 import { selectLedger } from '../store/selectors/dataSelectors';
@@ -18,8 +17,6 @@ export interface Forecast extends UseForecast {
   readonly itemState: ItemState;
   /** Null for a use made now. */
   readonly earlierTime: Timestamp | null;
-  /** The saving that the use would cancel, or 0. */
-  readonly forfeitedAmount: Hundredths;
   readonly now: Timestamp;
 }
 
@@ -56,8 +53,5 @@ export function useForecast(
 
   const usedAt = Math.min(earlierTime ?? now, now);
   const forecast = forecastUse({ ledger, states, usedAt, now, zone });
-  const forfeitedAmount = findInterruptedCredit(itemState, usedAt)?.amount ?? 0;
-  return (
-    forecast && { ...forecast, itemState, earlierTime, forfeitedAmount, now }
-  );
+  return forecast && { ...forecast, itemState, earlierTime, now };
 }
