@@ -66,8 +66,9 @@ export function createRuntime(services: Services): Runtime {
 
   async function start(): Promise<void> {
     await openStorage();
-    await Promise.all([reconcile(), checkEntitlement()]);
-    await sync();
+    // Sync starts on the cached tier, so that a slow billing query cannot delay it.
+    await Promise.all([checkEntitlement(), reconcile().then(sync)]);
+    await reconciler?.flushChanges();
   }
 
   const subscriptions = [

@@ -5,15 +5,19 @@ import {
   type WatchMessage,
 } from '../engine/watch/messages';
 import type { WatchLink } from '../services/WatchLink';
-import { receiveWatchMessages } from '../store/commands/watchCommands';
+import {
+  reassessHeldUses,
+  receiveWatchMessages,
+} from '../store/commands/watchCommands';
 import type { AppDispatch } from '../store/types';
+import { awaitWithTimeout } from '../utils/awaitWithTimeout';
 
 /** Stores every message in one commit, and only then removes its inbox entry. */
 export async function drainWatchInbox(
   watch: WatchLink,
   dispatch: AppDispatch,
 ): Promise<Receipt[]> {
-  const entries = await watch.readInbox();
+  const entries = await awaitWithTimeout(watch.readInbox());
   const messages: WatchMessage[] = [];
   const refusals: Receipt[] = [];
   for (const { json } of entries) {
@@ -28,10 +32,13 @@ export async function drainWatchInbox(
     }
   }
 
-  // Also without messages, since an edit or a deletion can release a held use.
-  dispatch(receiveWatchMessages(messages));
   if (entries.length > 0) {
-    await watch.removeInboxEntries(entries.map(entry => entry.entryId));
+    dispatch(receiveWatchMessages(messages));
+    await awaitWithTimeout(
+      watch.removeInboxEntries(entries.map(entry => entry.entryId)),
+    );
   }
+  // After the last `await`, because any edit or deletion until now can release a held use.
+  dispatch(reassessHeldUses());
   return [...refusals, ...messages];
 }

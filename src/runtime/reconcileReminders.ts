@@ -1,6 +1,6 @@
 import { getReminderKey, type Reminder } from '../engine/reminder';
 import { getCycleReminders, planReminders } from '../engine/reminderPlan';
-import type { Reminders } from '../services/Reminders';
+import type { Services } from '../services/Services';
 import { selectSettings } from '../store/selectors/dataSelectors';
 import {
   selectFormatter,
@@ -11,6 +11,7 @@ import {
   selectItemStates,
 } from '../store/selectors/itemSelectors';
 import type { RootState } from '../store/types';
+import { awaitWithTimeout } from '../utils/awaitWithTimeout';
 import { getReminderContent } from './reminderContent';
 
 function getExpectedReminders(state: RootState): Reminder[] {
@@ -60,18 +61,18 @@ function indexByKey<T extends Reminder>(
   );
 }
 
-/** Waits for every call, unlike `Promise.all`, so that none outlives its reconcile. */
+/** Unlike `Promise.all`, waits for the other calls before it rethrows a rejection. */
 async function awaitAll(calls: readonly Promise<unknown>[]): Promise<void> {
-  await Promise.allSettled(calls);
+  await awaitWithTimeout(Promise.allSettled(calls));
   await Promise.all(calls);
 }
 
 /** Makes the pending reminders equal the plan, with calls only for those that differ. */
 export async function reconcileReminders(
-  reminders: Reminders,
+  { clock, reminders }: Pick<Services, 'clock' | 'reminders'>,
   state: RootState,
 ): Promise<void> {
-  const pending = indexByKey(await reminders.listPending());
+  const pending = indexByKey(await awaitWithTimeout(reminders.listPending()));
   const expected = indexByKey(getExpectedReminders(state));
   const canSchedule = state.environment.notificationPermission === 'granted';
 
@@ -99,8 +100,12 @@ export async function reconcileReminders(
   if (!canSchedule) {
     return;
   }
+  // The app may have been suspended since `state` was read. A reminder that was
+  // delivered meanwhile is no longer pending, and scheduling it would repeat it.
+  const now = clock.now();
   await awaitAll(
     [...expected]
+      .filter(([, reminder]) => reminder.fireAt > now)
       .filter(([key, reminder]) => !isSameReminder(reminder, pending.get(key)))
       .map(([, { itemId, kind, fireAt, ...content }]) =>
         reminders.schedule(itemId, kind, fireAt, content),

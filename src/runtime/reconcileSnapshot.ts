@@ -14,6 +14,7 @@ import { selectNow } from '../store/selectors/environmentSelectors';
 import { selectSections } from '../store/selectors/itemSelectors';
 import { selectTier } from '../store/selectors/tierSelectors';
 import type { RootState } from '../store/types';
+import { awaitWithTimeout } from '../utils/awaitWithTimeout';
 
 const previousSnapshotSchema = v.pipe(
   v.string(),
@@ -33,7 +34,7 @@ export async function reconcileSnapshot(
   state: RootState,
   newReceipts: readonly Receipt[],
 ): Promise<void> {
-  const previousJson = await channel.readSnapshot();
+  const previousJson = await awaitWithTimeout(channel.readSnapshot());
   const parsed = v.safeParse(previousSnapshotSchema, previousJson);
   const previous = parsed.success
     ? parsed.output
@@ -51,6 +52,8 @@ export async function reconcileSnapshot(
   };
   if (serializeSnapshot(source, previous.generatedAt) !== previousJson) {
     const generatedAt = Math.max(selectNow(state), previous.generatedAt + 1);
-    await channel.publishSnapshot(serializeSnapshot(source, generatedAt));
+    await awaitWithTimeout(
+      channel.publishSnapshot(serializeSnapshot(source, generatedAt)),
+    );
   }
 }

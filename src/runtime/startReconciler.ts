@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '../engine/timeUnits';
 import type { AppData } from '../repositories/DataRepository';
 import type { Services } from '../services/Services';
 import {
@@ -13,6 +14,8 @@ import { getNextReconcileTime } from './getNextReconcileTime';
 import { reconcileReminders } from './reconcileReminders';
 import { reconcileSnapshot } from './reconcileSnapshot';
 
+const RETRY_DELAY_MS = MS_PER_MINUTE;
+
 export interface Reconciler {
   /** Never rejects: a failed step is logged, and the next run retries it. */
   reconcile(): Promise<void>;
@@ -21,7 +24,7 @@ export interface Reconciler {
   stop(): void;
 }
 
-/** Keeps the watch inbox, reminders and snapshots in step with `store`, which must be loaded. */
+/** Reconciles the watch inbox, reminders and snapshots with `store`, which must be loaded. */
 export function startReconciler(
   store: AppStore,
   services: Services,
@@ -29,6 +32,7 @@ export function startReconciler(
   const { clock, reminders, watch, widgets } = services;
   let reconciledData: AppData | null = null;
   let hasExternalChange = false;
+  let hasFailedStep = false;
   let hasRequestedPermission = false;
   let isStopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -38,6 +42,7 @@ export function startReconciler(
       return await step;
     } catch (error) {
       services.logError(`Reconcile step "${name}" failed`, error);
+      hasFailedStep = true;
       return null;
     }
   }
@@ -61,7 +66,11 @@ export function startReconciler(
   function scheduleNextRun(state: RootState): void {
     clearTimeout(timer);
     if (state.environment.isForeground && !isStopped) {
-      timer = setTimeout(reconcile, getNextReconcileTime(state) - clock.now());
+      const delayMs = getNextReconcileTime(state) - clock.now();
+      timer = setTimeout(
+        reconcile,
+        hasFailedStep ? Math.min(delayMs, RETRY_DELAY_MS) : delayMs,
+      );
     }
   }
 
@@ -72,17 +81,18 @@ export function startReconciler(
       return;
     }
     hasExternalChange = false;
+    hasFailedStep = false;
     store.dispatch(refreshEnvironment());
+    await runStep('permissions', store.dispatch(refreshPermissions()));
     const receipts = await runStep(
       'watch inbox',
       drainWatchInbox(watch, store.dispatch),
     );
-    await runStep('permissions', store.dispatch(refreshPermissions()));
 
     const state = store.getState();
     reconciledData = selectData(state);
     await Promise.all([
-      runStep('reminders', reconcileReminders(reminders, state)),
+      runStep('reminders', reconcileReminders(services, state)),
       runStep(
         'watch snapshot',
         reconcileSnapshot(watch, state, receipts ?? []),

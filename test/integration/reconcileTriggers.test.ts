@@ -1,5 +1,9 @@
 import { FakeClock } from '../../dev/fakes/FakeClock';
-import { MS_PER_HOUR, SECONDS_PER_HOUR } from '../../src/engine/timeUnits';
+import {
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  SECONDS_PER_HOUR,
+} from '../../src/engine/timeUnits';
 import { logUse } from '../../src/store/commands/logCommands';
 import { selectSections } from '../../src/store/selectors/itemSelectors';
 import { startTestApp, type TestApp } from '../support/TestApp';
@@ -35,6 +39,16 @@ test('a month that ends with the app open resets the figures', async () => {
   expect(app.getComplianceRate()).toBe(100);
   await jest.advanceTimersByTimeAsync(2 * MS_PER_HOUR);
   expect(app.getComplianceRate()).toBeNull();
+});
+
+test('a failed step is retried within a minute', async () => {
+  const { reminders } = app.services;
+  reminders.setState({ failingMethods: ['schedule'] });
+  await app.addCoolingItem();
+  await jest.advanceTimersByTimeAsync(0);
+  reminders.setState({ failingMethods: [] });
+  await jest.advanceTimersByTimeAsync(MS_PER_MINUTE);
+  expect(app.getReminderTimes()).toHaveLength(2);
 });
 
 test('no timer runs in the background', async () => {

@@ -7,6 +7,7 @@ import {
 } from '../../src/engine/timeUnits';
 import { deleteItem, editItem } from '../../src/store/commands/itemCommands';
 import { updateSettings } from '../../src/store/commands/settingsCommands';
+import { deferCall } from '../support/deferCall';
 import { startTestApp, type TestApp } from '../support/TestApp';
 
 const HALF_TIME = START_TIME + 3.5 * MS_PER_DAY;
@@ -137,6 +138,17 @@ describe('calls to the system', () => {
     reminders.clearCalls();
     await app.advanceTime(MS_PER_HOUR + 1);
     expect(countChangingCalls()).toBe(0);
+  });
+
+  test('a reminder delivered while a reconcile was suspended is not scheduled again', async () => {
+    await app.addCoolingItem();
+    const releaseResult = deferCall(app.services.watch, 'readInbox');
+    const reconciling = app.runtime.reconcile();
+    await new Promise(setImmediate);
+    app.services.clock.advanceTimeSilently(4 * MS_PER_DAY);
+    releaseResult();
+    await reconciling;
+    expect(reminders.getDelivered()).toHaveLength(1);
   });
 
   test('a scheduling failure keeps the use, and the next reconcile retries', async () => {

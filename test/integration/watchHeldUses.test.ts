@@ -7,6 +7,7 @@ import {
   discardHeldUse,
 } from '../../src/store/commands/watchCommands';
 import { selectHeldUses } from '../../src/store/selectors/dataSelectors';
+import { deferCall } from '../support/deferCall';
 import { startTestApp, type TestApp } from '../support/TestApp';
 import {
   createTap,
@@ -108,6 +109,19 @@ test('deleting the log that started the cooldown logs it as kept', async () => {
 
 test('deleting its item discards it', async () => {
   await app.runCommand(deleteItem(tap.itemId));
+
+  expect(getOutcome()).toEqual(DISCARDED);
+});
+
+test('deleting its item during a reconcile discards it', async () => {
+  const releaseResult = deferCall(app.services.reminders, 'getPermission');
+  const reconciling = app.runtime.reconcile();
+  await new Promise(setImmediate);
+
+  app.runtime.store.dispatch(deleteItem(tap.itemId));
+  releaseResult();
+  await reconciling;
+  await new Promise(setImmediate);
 
   expect(getOutcome()).toEqual(DISCARDED);
 });

@@ -1,5 +1,10 @@
+import { MS_PER_MINUTE } from '../../engine/timeUnits';
 import { selectSyncState } from '../../store/selectors/syncSelectors';
 import type { AppStore, Command, RootState } from '../../store/types';
+import { awaitWithTimeout } from '../../utils/awaitWithTimeout';
+
+/** Long, because one `SyncStore` call can make many requests. */
+const CLOUD_CALL_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 
 class SyncCancelledError extends Error {
   constructor() {
@@ -8,10 +13,11 @@ class SyncCancelledError extends Error {
   }
 }
 
-/** One sync's access to the store. */
+/** One sync's access to the store and to the cloud's results. */
 export interface SyncRun {
   isCancelled(): boolean;
-  throwIfCancelled(): void;
+  /** Rejects on timeout, and with `SyncCancelledError` if the run was cancelled meanwhile. */
+  awaitCloudCall<T>(call: Promise<T>): Promise<T>;
   /** Throws `SyncCancelledError` once the run is cancelled. */
   getState(): RootState;
   /** Throws `SyncCancelledError` once the run is cancelled. */
@@ -41,6 +47,12 @@ export function createSyncRun(
     }
   }
 
+  async function awaitCloudCall<T>(call: Promise<T>): Promise<T> {
+    const result = await awaitWithTimeout(call, CLOUD_CALL_TIMEOUT_MS);
+    throwIfCancelled();
+    return result;
+  }
+
   function getState(): RootState {
     throwIfCancelled();
     return store.getState();
@@ -52,5 +64,5 @@ export function createSyncRun(
     expectedSyncState = selectSyncState(store.getState());
   }
 
-  return { isCancelled, throwIfCancelled, getState, dispatch };
+  return { isCancelled, awaitCloudCall, getState, dispatch };
 }

@@ -26,8 +26,7 @@ async function pullRecords(run: SyncRun, syncStore: SyncStore): Promise<void> {
   let storedCount = 0;
   let hasMore = true;
   while (hasMore) {
-    const page = await syncStore.pull(cursor);
-    run.throwIfCancelled();
+    const page = await run.awaitCloudCall(syncStore.pull(cursor));
     const decoded = decodeCloudPage(page.records, skippedRecords);
     decoded.records.forEach(record => records.push(record));
     skippedRecords = decoded.skippedRecords;
@@ -52,8 +51,7 @@ async function pushRecords(run: SyncRun, syncStore: SyncStore): Promise<void> {
         pushedCount,
         pushedCount + syncStore.maxPushSize,
       );
-      await syncStore.push(batch.map(encodeCloudRecord));
-      run.throwIfCancelled();
+      await run.awaitCloudCall(syncStore.push(batch.map(encodeCloudRecord)));
       pushedCount += batch.length;
     }
   } finally {

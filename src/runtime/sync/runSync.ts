@@ -36,7 +36,7 @@ async function syncAccount(
   { clock, syncStore }: Services,
 ): Promise<SyncFailure | null> {
   try {
-    const accountId = await syncStore.getAccountId();
+    const accountId = await run.awaitCloudCall(syncStore.getAccountId());
     const knownAccountId = selectSyncState(run.getState()).accountId;
     if (knownAccountId === null) {
       run.dispatch(updateSyncState({ accountId }));

@@ -1,11 +1,13 @@
 import { StorageWriteError } from '../../database/errors';
 import type { Entitlement } from '../../engine/entitlement';
 import type { PaidTier } from '../../engine/tiers';
+import { MS_PER_MINUTE } from '../../engine/timeUnits';
 import {
   BillingError,
   type BillingErrorCode,
   type PurchaseResult,
 } from '../../services/Billing';
+import { awaitWithTimeout } from '../../utils/awaitWithTimeout';
 import { selectEntitlement } from '../selectors/tierSelectors';
 import {
   billingCallEnded,
@@ -14,6 +16,8 @@ import {
 } from '../slices/billingSlice';
 import type { Command } from '../types';
 import { commitData } from './commit';
+
+const ENTITLEMENT_TIMEOUT_MS = MS_PER_MINUTE;
 
 /** `storageFailed`: the store answered, but its answer could not be cached. */
 type BillingFailure = BillingErrorCode | 'storageFailed';
@@ -42,7 +46,10 @@ function cacheEntitlement({
 export function refreshEntitlement(): Command<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const cachedBefore = selectEntitlement(getState());
-    const entitlement = await services.billing.getEntitlement();
+    const entitlement = await awaitWithTimeout(
+      services.billing.getEntitlement(),
+      ENTITLEMENT_TIMEOUT_MS,
+    );
     // A purchase that completed during the query is newer than the query's answer.
     if (selectEntitlement(getState()) === cachedBefore) {
       dispatch(cacheEntitlement(entitlement));

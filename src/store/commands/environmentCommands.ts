@@ -1,4 +1,5 @@
 import { hasSameElements } from '../../engine/arrays';
+import { awaitWithTimeout } from '../../utils/awaitWithTimeout';
 import { environmentChanged } from '../slices/environmentSlice';
 import type { Command } from '../types';
 
@@ -25,10 +26,13 @@ export function refreshEnvironment(): Command {
 
 export function refreshPermissions(): Command<Promise<void>> {
   return async (dispatch, _getState, { services: { reminders } }) => {
-    const [notificationPermission, exactAlarmPermission] = await Promise.all([
-      reminders.getPermission(),
-      reminders.getExactAlarmPermission(),
-    ]);
+    const [notificationPermission, exactAlarmPermission] =
+      await awaitWithTimeout(
+        Promise.all([
+          reminders.getPermission(),
+          reminders.getExactAlarmPermission(),
+        ]),
+      );
     dispatch(
       environmentChanged({ notificationPermission, exactAlarmPermission }),
     );

@@ -27,6 +27,11 @@ export function receiveWatchMessages(
   });
 }
 
+/** Logs the held uses that no longer break a cooldown, and drops those of deleted items. */
+export function reassessHeldUses(): Command {
+  return receiveWatchMessages([]);
+}
+
 /** "Use anyway" on the phone. */
 export function confirmHeldUse(use: WatchTap): Command {
   return receiveWatchMessages([

@@ -5,6 +5,6 @@ it('stays cancelled when canSync becomes true again', async () => {
   const app = await startTestApp();
   const canSync = jest.fn(() => true).mockReturnValueOnce(false);
   const run = createSyncRun(app.runtime.store, canSync);
-  expect(run.throwIfCancelled).toThrow();
+  expect(run.getState).toThrow();
   expect(run.isCancelled()).toBe(true);
 });
