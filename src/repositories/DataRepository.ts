@@ -27,7 +27,7 @@ function quarantineChunks(
 ): DeviceState {
   return {
     ...device,
-    // A full pull brings back whatever the cloud holds of the lost records.
+    // A null cursor forces a full pull, which recovers the lost records from the cloud.
     sync: { ...device.sync, cursor: null },
     quarantinedChunkIds: [...device.quarantinedChunkIds, ...corruptChunkIds],
     hasCorruptionNotice: true,
@@ -43,8 +43,10 @@ export class DataRepository {
   private root: Root | null = null;
   /** Parallel to `root.ledgers`. Undefined where a ledger must be rewritten whole. */
   private storedLedgers: readonly (StoredLedger | undefined)[] = [];
-  /** Runs ahead of the root after a failed save, whose root write may have landed. */
+  /** Exceeds `root.nextChunkId` after a failed save, whose root may be stored. */
   private nextChunkId = 0;
+  /** Stored chunks that `root` does not reference. They can hold deleted names and notes. */
+  private garbageKeys = new Set<string>();
 
   constructor(services: RepositoryServices) {
     this.services = services;
@@ -54,10 +56,12 @@ export class DataRepository {
   async loadData(context: MigrationContext): Promise<AppData> {
     const { storage, logError } = this.services;
     const chunkKeys = (await storage.listKeys()).filter(isChunkKey);
-    const data = this.readData(readRoot(storage, chunkKeys.length, context));
+    const root = readRoot(storage, chunkKeys.length, context);
+    const data = this.readData(root);
+    this.garbageKeys = new Set(listOrphanedKeys(chunkKeys, root));
     try {
       // Persists migrations and quarantine, and repairs the root or its mirror.
-      this.commitData(data, root => listOrphanedKeys(chunkKeys, root));
+      this.saveData(data);
     } catch (error) {
       // Existing records open on a full disk, but no chunk may precede the first root.
       if (chunkKeys.length === 0) {
@@ -69,12 +73,41 @@ export class DataRepository {
   }
 
   /** Stores all of `data`, or throws `StorageWriteError`. */
-  saveData(data: AppData): void {
+  saveData({ ledgers, device }: AppData): void {
+    const { storage, logError } = this.services;
     const previousRoot = this.root;
     if (previousRoot === null) {
       throw new Error('saveData was called before loadData succeeded');
     }
-    this.commitData(data, root => listReplacedKeys(previousRoot, root));
+    const { storedLedgers, writtenKeys } = this.writeLedgers(ledgers);
+    const root: Root = {
+      formatVersion: FORMAT_VERSION,
+      nextChunkId: this.nextChunkId,
+      device,
+      ledgers: storedLedgers.map(stored => stored.index),
+    };
+    const rootJson = JSON.stringify(root);
+    try {
+      writeVerified(storage, ROOT_KEY, rootJson);
+    } catch (error) {
+      // The root may be stored although its verification failed, so its chunks stay for now.
+      writtenKeys.forEach(key => this.garbageKeys.add(key));
+      throw error;
+    }
+    this.root = root;
+    this.storedLedgers = storedLedgers;
+    listReplacedKeys(previousRoot, root).forEach(key =>
+      this.garbageKeys.add(key),
+    );
+
+    // The save is committed. Garbage must stay while a stale mirror references it.
+    try {
+      writeVerified(storage, ROOT_MIRROR_KEY, rootJson);
+      this.garbageKeys.forEach(key => storage.removeKey(key));
+      this.garbageKeys.clear();
+    } catch (error) {
+      logError('Cleanup after a commit failed', error);
+    }
   }
 
   private readData(root: Root): AppData {
@@ -97,39 +130,30 @@ export class DataRepository {
     return { ledgers, device };
   }
 
-  private writeChunk(json: string): number {
-    const chunkId = this.nextChunkId++;
-    writeVerified(this.services.storage, getChunkKey(chunkId), json);
-    return chunkId;
-  }
-
-  private commitData(
-    { ledgers, device }: AppData,
-    listGarbageKeys: (root: Root) => string[],
-  ): void {
-    const { storage, logError } = this.services;
-    const storedLedgers = ledgers.map((ledger, position) =>
-      writeLedger(ledger, this.storedLedgers[position], json =>
-        this.writeChunk(json),
-      ),
-    );
-    const root: Root = {
-      formatVersion: FORMAT_VERSION,
-      nextChunkId: this.nextChunkId,
-      device,
-      ledgers: storedLedgers.map(stored => stored.index),
+  /** Writes the changed chunks. On failure it removes them, to free the space for later saves. */
+  private writeLedgers(ledgers: readonly Ledger[]): {
+    storedLedgers: StoredLedger[];
+    writtenKeys: string[];
+  } {
+    const { storage } = this.services;
+    const writtenKeys: string[] = [];
+    const writeChunk = (json: string): number => {
+      const chunkId = this.nextChunkId++;
+      const key = getChunkKey(chunkId);
+      // A save that was interrupted before this launch may have used the same key.
+      this.garbageKeys.delete(key);
+      writtenKeys.push(key);
+      writeVerified(storage, key, json);
+      return chunkId;
     };
-    const rootJson = JSON.stringify(root);
-    writeVerified(storage, ROOT_KEY, rootJson);
-    this.root = root;
-    this.storedLedgers = storedLedgers;
-
-    // The commit stands from here on. Garbage must stay while a stale mirror references it.
     try {
-      writeVerified(storage, ROOT_MIRROR_KEY, rootJson);
-      listGarbageKeys(root).forEach(key => storage.removeKey(key));
+      const storedLedgers = ledgers.map((ledger, index) =>
+        writeLedger(ledger, this.storedLedgers[index], writeChunk),
+      );
+      return { storedLedgers, writtenKeys };
     } catch (error) {
-      logError('Cleanup after a commit failed', error);
+      writtenKeys.forEach(key => storage.removeKey(key));
+      throw error;
     }
   }
 }

@@ -23,7 +23,7 @@ function subtractKeys(
 /** Skips the ledgers that both roots share, so a save costs only what it changed. */
 function listUnsharedKeys(root: Root, other: Root): string[] {
   return listReferencedKeys(
-    root.ledgers.filter((index, position) => index !== other.ledgers[position]),
+    root.ledgers.filter((entry, index) => entry !== other.ledgers[index]),
     root,
   );
 }

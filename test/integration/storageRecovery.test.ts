@@ -7,7 +7,9 @@ import {
   deleteAllData,
   dismissCorruptionNotice,
 } from '../../src/store/commands/dataCommands';
+import { deleteItem } from '../../src/store/commands/itemCommands';
 import { logUse } from '../../src/store/commands/logCommands';
+import { relabelCurrency } from '../../src/store/commands/settingsCommands';
 import {
   selectData,
   selectHasCorruptionNotice,
@@ -69,6 +71,38 @@ test('a launch removes the chunks of an interrupted save', async () => {
   expect(storage.entries.size).toBe(keyCount + 1);
   await app.restart();
   expect(storage.entries.size).toBe(keyCount);
+});
+
+test('a save that fails before its root frees the space of its chunks', async () => {
+  const entries = new Map(storage.entries);
+  storage.failWritesFrom(2);
+  await expect(app.runCommand(relabelCurrency('EUR'))).rejects.toThrow('chunk');
+  expect(storage.entries).toEqual(entries);
+});
+
+test('a deleted note does not survive in the chunks of a failed save', async () => {
+  storage.failWrite(2);
+  await expect(app.logUse(takeoutId)).rejects.toThrow(ROOT_KEY);
+  await app.runCommand(deleteItem(takeoutId));
+  expect([...storage.entries.values()].join()).not.toContain('birthday');
+});
+
+test('the next save removes a deleted name that a failed cleanup left', async () => {
+  // A deletion writes the head, the page, the root and then the mirror.
+  storage.failWrite(4);
+  await app.runCommand(deleteItem(takeoutId));
+  await app.logUse(coffeeId);
+  expect([...storage.entries.values()].join()).not.toContain('Takeout');
+});
+
+test('a save keeps a chunk that reuses the key of an interrupted save', async () => {
+  storage.failWritesFrom(2);
+  await expect(app.logUse(takeoutId)).rejects.toThrow(ROOT_KEY);
+  await app.restart();
+  storage.clearFailures();
+  await app.logUse(takeoutId);
+  await app.restart();
+  expect(app.getItemState(takeoutId).uses).toHaveLength(2);
 });
 
 describe.each([
