@@ -14,6 +14,7 @@ export type BackupErrorCode =
   | 'tooLarge'
   | 'empty'
   | 'truncated'
+  | 'wrongEncoding'
   | 'notBackup'
   | 'newerVersion'
   | 'malformed'

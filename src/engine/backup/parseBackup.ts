@@ -11,9 +11,14 @@ import {
   BACKUP_FORMAT_VERSION,
   BackupError,
   type Backup,
+  type BackupErrorCode,
 } from './backupFormat';
 
 const RECORDS_PER_PROGRESS_STEP = 1000;
+/** UTF-16 that is decoded as UTF-8 has a NUL between its ASCII characters. */
+const UTF16_FORMAT_NAME = [...BACKUP_FORMAT_NAME].join('\0');
+/** Records hold no arrays, so only the document's last list is followed by a brace. */
+const DOCUMENT_END = /\]\s*\}/;
 
 const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT_NAME) });
 
@@ -29,11 +34,22 @@ const documentSchema = v.object({
   logs: v.array(v.unknown()),
 });
 
-/** `itemSchema` allows the empty name of a tombstone, which a backup never holds. */
-const namedItemSchema = v.object({
+/** `itemSchema` allows a tombstone and its empty name, which a backup never holds. */
+const liveItemSchema = v.object({
   ...itemSchema.entries,
   name: v.pipe(itemSchema.entries.name, v.regex(/\S/)),
+  deleted: v.literal(false),
 });
+
+function diagnoseInvalidJson(text: string): BackupErrorCode {
+  if (text.includes(UTF16_FORMAT_NAME)) {
+    return 'wrongEncoding';
+  }
+  if (!text.includes(`"${BACKUP_FORMAT_NAME}"`)) {
+    return 'notBackup';
+  }
+  return DOCUMENT_END.test(text) ? 'malformed' : 'truncated';
+}
 
 function parseJson(text: string): unknown {
   // `trim` also removes a byte-order mark.
@@ -44,11 +60,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(json);
   } catch {
-    if (!json.includes(`"${BACKUP_FORMAT_NAME}"`)) {
-      throw new BackupError('notBackup');
-    }
-    const hasUnclosedBrace = json.split('{').length > json.split('}').length;
-    throw new BackupError(hasUnclosedBrace ? 'truncated' : 'malformed');
+    throw new BackupError(diagnoseInvalidJson(json));
   }
 }
 
@@ -118,7 +130,7 @@ export async function parseBackup(
 
   const backup: Backup = {
     createdAt: document.createdAt,
-    items: await parseRecords('items', namedItemSchema),
+    items: await parseRecords('items', liveItemSchema),
     terms: await parseRecords('terms', termsSchema),
     logs: await parseRecords('logs', logSchema),
   };

@@ -10,6 +10,22 @@ it.each([
   ['blank', ' \n', 'empty'],
   ['cut short', TEXT.slice(0, TEXT.length / 2), 'truncated'],
   ['cut after its last record', TEXT.slice(0, -2), 'truncated'],
+  [
+    'cut short after a brace in a name',
+    TEXT.replace('☕', ':-}').slice(0, -2),
+    'truncated',
+  ],
+  [
+    'missing a comma, with a brace in a name',
+    TEXT.replace('☕', ':-{').replace(',', ''),
+    'malformed',
+  ],
+  ['missing a quote', TEXT.replace('☕"', '☕'), 'malformed'],
+  [
+    'saved as UTF-16',
+    Buffer.from(`\ufeff${TEXT}`, 'utf16le').toString(),
+    'wrongEncoding',
+  ],
   ['missing a comma', TEXT.replace(',', ''), 'malformed'],
   ['wrapped in other text', `Backup: ${TEXT} Sent from my phone`, 'malformed'],
   ['a CSV', 'Date,Time,Item', 'notBackup'],
@@ -29,6 +45,7 @@ it.each([
 it.each([
   ['logs[2].actualCost', TEXT.replace('"actualCost":720', '"actualCost":7.2')],
   ['items[0].name', TEXT.replace('Кофе ☕', '')],
+  ['items[0].deleted', TEXT.replace('"deleted":false', '"deleted":true')],
   ['logs[1].id', TEXT.replace('log-2', 'log-1')],
   ['terms[0].itemId', JSON.stringify({ ...backupFixture, items: [] })],
   ['items[0].id', JSON.stringify({ ...backupFixture, terms: [] })],
