@@ -17,6 +17,7 @@ const NEGATIVE_NUMBER = /^-[\d.,' ]+$|^[\d.,' ]+-$|^\([\d.,' ]+\)$/;
 const UNSIGNED_NUMBER = /^[\d.,' ]+$/;
 /** The only shape in which a mark can be either a group mark or a decimal mark. */
 const SINGLE_GROUP = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const MARK_BEFORE_LONG_GROUP = /^(?:[1-9]\d*)?([.,])\d{3,}$/;
 const GROUP_SIZE = 3;
 
 const INTEGER_PATTERNS: readonly RegExp[] = [
@@ -60,6 +61,16 @@ function isAmbiguous(text: string, format: NumberFormat): boolean {
   return format.fractionDigits < GROUP_SIZE && text.endsWith('0');
 }
 
+/** Detects `1,0000` and `1000,000`, whose zeros would be dropped if they were read as decimals. */
+function hasMisplacedGroupMark(text: string, format: NumberFormat): boolean {
+  const mark = MARK_BEFORE_LONG_GROUP.exec(text)?.[1];
+  return (
+    mark !== undefined &&
+    mark !== format.decimalMark &&
+    !SINGLE_GROUP.test(text)
+  );
+}
+
 /** Parses the output of `normalizeNumberText` with integer arithmetic only. */
 export function parseHundredths(
   text: string,
@@ -73,6 +84,9 @@ export function parseHundredths(
   }
   if (isAmbiguous(text, format)) {
     return createFailure('ambiguous');
+  }
+  if (hasMisplacedGroupMark(text, format)) {
+    return createFailure('invalidGrouping');
   }
 
   const [integer, fraction] = splitAtDecimalMark(text, format);

@@ -1,6 +1,6 @@
 import { CURRENCY_CODES } from '../templates/currencies';
 
-/** Stands for each recognized sign, code or word until all of them are removed. */
+/** Replaces each recognized sign, code or word until all of them are removed. */
 const PLACEHOLDER = '¤';
 
 const LOCAL_CURRENCY_WORDS =
@@ -14,6 +14,8 @@ const CURRENCY_WORDS: ReadonlySet<string> = new Set([
 
 /** `€`, `US$`, `R$`, `$ CA`. The `k` of `5k$` is not a region and does not match. */
 const CURRENCY_SIGN = /(?:[A-Z]{2}|[ACRS])?\p{Sc}(?: ?[A-Z]{2}(?![A-Za-z]))?/gu;
+/** In `₹.500` and `S/.12` the period belongs to the sign, unlike in `$.50`. */
+const SIGN_WITH_PERIOD = /^(?:₹|S\/)\./;
 const WORD = /[\p{L}\p{M}]+\.?/gu;
 const CENT_SIGN = /[¢￠]/;
 
@@ -38,6 +40,7 @@ export function removeCurrency(text: string, localSymbol: string): string {
       );
   return (
     withoutLocalSymbol
+      .replace(SIGN_WITH_PERIOD, PLACEHOLDER)
       .replace(CURRENCY_SIGN, PLACEHOLDER)
       .replace(WORD, replaceCurrencyWord)
       // In `12€50` the sign is the decimal mark.
