@@ -34,13 +34,13 @@ const deviceStateSchema = v.object({
     backoff: v.nullable(v.object({ start: v.number(), end: v.number() })),
     /** Set by "Delete all data" until a pull has extended it to the whole cloud. */
     deletedAllAt: v.nullable(v.number()),
-    /** Sync turned itself off, possibly in the background with nobody to tell. */
+    /** Stored, because sync can disable itself in a background task, which has no screen. */
     wasCloudDataDeleted: v.boolean(),
   }),
   heldUses: v.pipe(v.array(watchTapSchema), v.readonly()),
   /** Corrupt values stay under their keys until the user deletes all data. */
   quarantinedChunkIds: v.pipe(v.array(chunkIdSchema), v.readonly()),
-  /** Stored, because a background launch can find corruption with nobody to tell. */
+  /** Stored, because a background task, which has no screen, can detect the corruption. */
   hasCorruptionNotice: v.boolean(),
 });
 

@@ -30,7 +30,7 @@ function getRestoredRecords<T extends LedgerRecord>(
 }
 
 /**
- * Brings back the records of one item that are missing, deleted or older in `ledger`.
+ * Restores the records of one item that are missing, deleted or older in `ledger`.
  * Never deletes. Ids within `backup` must be unique.
  */
 export function applyRestore(

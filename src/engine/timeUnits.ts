@@ -5,3 +5,5 @@ export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 export const SECONDS_PER_HOUR = MS_PER_HOUR / MS_PER_SECOND;
 export const SECONDS_PER_DAY = MS_PER_DAY / MS_PER_SECOND;
+
+export const DAYS_PER_WEEK = 7;

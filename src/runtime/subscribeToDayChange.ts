@@ -1,18 +1,14 @@
-import { getDayIndex, type DayIndex } from '../engine/calendar';
 import type { Unsubscribe } from '../services/Subscribable';
-import type { AppStore, RootState } from '../store/types';
-
-function selectCurrentDay({ environment }: RootState): DayIndex {
-  return getDayIndex(environment.now, environment.zone);
-}
+import { selectToday } from '../store/selectors/monthSelectors';
+import type { AppStore } from '../store/types';
 
 export function subscribeToDayChange(
   store: AppStore,
   listener: () => void,
 ): Unsubscribe {
-  let previousDay = selectCurrentDay(store.getState());
+  let previousDay = selectToday(store.getState());
   return store.subscribe(() => {
-    const currentDay = selectCurrentDay(store.getState());
+    const currentDay = selectToday(store.getState());
     if (currentDay !== previousDay) {
       previousDay = currentDay;
       listener();

@@ -7,7 +7,7 @@ import {
   type TimeZone,
 } from '../engine/calendar';
 import type { Timestamp } from '../engine/records';
-import { MS_PER_DAY } from '../engine/timeUnits';
+import { DAYS_PER_WEEK, MS_PER_DAY } from '../engine/timeUnits';
 import { i18n } from '../locales/i18n';
 import { memoizeByKey } from './memoizeByKey';
 
@@ -64,7 +64,6 @@ const PATTERNS = {
 
 type Pattern = keyof typeof PATTERNS;
 
-const DAYS_PER_WEEK = 7;
 const FIRST_SUNDAY: DayIndex = 3;
 const RELATIVE_DAYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [-1, 'yesterday'],

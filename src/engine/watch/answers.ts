@@ -4,7 +4,7 @@ import type { WatchState } from './applyWatchMessages';
 
 const MAX_ANSWERS = 200;
 
-/** Stands for the `itemId` of a message that could not be parsed. */
+/** Sentinel `itemId` of a message that could not be parsed. */
 export const REFUSED_ITEM_ID = '';
 
 /** Identifies a received message that the snapshot answers. */
