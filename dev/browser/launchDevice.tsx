@@ -16,6 +16,7 @@ import {
   type Device,
 } from './Device';
 import './device.css';
+import { ignoreNativeDriverWarning } from './ignoreNativeDriverWarning';
 import { mirrorTextAlignment } from './mirrorTextAlignment';
 import { orderFocusByPosition } from './focusOrder';
 import type { AddressParameters } from './parameters';
@@ -78,6 +79,7 @@ export async function launchDevice(
   // On by default only on phones. Without it, hidden tabs stay in the focus order.
   enableScreens();
   orderFocusByPosition();
+  ignoreNativeDriverWarning();
 
   const device = createDevice(services);
   const startup = device.runtime.start();
