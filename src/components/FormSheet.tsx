@@ -1,8 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { Sheet } from './Sheet';
 
 interface FormSheetProps extends ComponentProps<typeof Sheet> {
@@ -16,7 +15,6 @@ export function FormSheet({
   onClose,
   ...sheetProps
 }: FormSheetProps): ReactElement {
-  const { t } = useTranslation();
   const [dialogState, setDialogState] = useState<
     'closed' | 'open' | 'confirmed'
   >('closed');
@@ -31,13 +29,9 @@ export function FormSheet({
   return (
     <Sheet {...sheetProps} onClose={hasUnsavedChanges ? openDialog : onClose}>
       {children}
-      <ConfirmDialog
-        isDanger
+      <DiscardDialog
         isOpen={dialogState === 'open'}
-        title={t('itemForm.discard.title')}
-        message={t('itemForm.discard.message')}
-        confirmLabel={t('itemForm.discard.confirm')}
-        cancelLabel={t('itemForm.discard.cancel')}
+
         onConfirm={() => setDialogState('confirmed')}
         onCancel={() => setDialogState('closed')}
         onClosed={dialogState === 'confirmed' ? onClose : undefined}

@@ -1,12 +1,10 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { CostField } from '../../../components/CostField';
+import { FormSheet } from '../../../components/FormSheet';
 import { NoteField } from '../../../components/NoteField';
-import { Sheet } from '../../../components/Sheet';
 import type { HistoryEntry } from '../../../engine/history';
 import { useDeleteEntry } from '../../../hooks/useDeleteEntry';
 import { useSheetRoute } from '../../../hooks/useSheetRoute';
@@ -27,17 +25,13 @@ export function EditLogSheet({
   const sheet = useSheetRoute();
   const form = useLogCorrection(entry, sheet.onClose);
   const deleteEntry = useDeleteEntry();
-  const isOpen = sheet.isOpen && !isDeleted;
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
-  const openDiscardDialog = (): void => setIsDiscardOpen(true);
-  usePreventRemove(form.isEdited && isOpen, openDiscardDialog);
 
   return (
-    <Sheet
-      isOpen={isOpen}
+    <FormSheet
+      {...sheet}
+      isOpen={sheet.isOpen && !isDeleted}
       title={t('editLog.title')}
-      onClose={form.isEdited ? openDiscardDialog : sheet.onClose}
-      onClosed={sheet.onClosed}
+      hasUnsavedChanges={form.isEdited}
       footer={
         <>
           <Button
@@ -64,16 +58,6 @@ export function EditLogSheet({
         input={form.costInput}
         onSubmitEditing={form.saveCorrection}
       />
-      <ConfirmDialog
-        isDanger
-        isOpen={isDiscardOpen}
-        title={t('itemForm.discard.title')}
-        message={t('itemForm.discard.message')}
-        confirmLabel={t('itemForm.discard.confirm')}
-        cancelLabel={t('itemForm.discard.cancel')}
-        onConfirm={sheet.onClose}
-        onCancel={() => setIsDiscardOpen(false)}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,9 +4,8 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { DiscardDialog } from '../../../components/DiscardDialog';
 
 interface DiscardGuardProps {
   readonly isEnabled: boolean;
@@ -14,7 +13,6 @@ interface DiscardGuardProps {
 
 /** Holds any navigation action that would remove the screen until the user confirms it. */
 export function DiscardGuard({ isEnabled }: DiscardGuardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
     null,
@@ -32,13 +30,9 @@ export function DiscardGuard({ isEnabled }: DiscardGuardProps): ReactElement {
   }
 
   return (
-    <ConfirmDialog
-      isDanger
+    <DiscardDialog
       isOpen={pendingAction !== null}
-      title={t('itemForm.discard.title')}
-      message={t('itemForm.discard.message')}
-      confirmLabel={t('itemForm.discard.confirm')}
-      cancelLabel={t('itemForm.discard.cancel')}
+
       onConfirm={discardChanges}
       onCancel={() => setPendingAction(null)}
     />
