@@ -7,10 +7,10 @@ export const useStyles = createStyles(
     chip: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.xs,
+      gap: spacing.xxs,
       maxWidth: '100%',
       minHeight: size.touchTarget,
-      paddingHorizontal: spacing.md,
+      paddingHorizontal: spacing.smd,
       paddingVertical: spacing.xs,
       borderWidth: borderWidth.thin,
       borderColor: colors.track,
@@ -18,7 +18,7 @@ export const useStyles = createStyles(
       backgroundColor: colors.card,
     },
     selectedChip: {
-      paddingHorizontal: spacing.smd,
+      paddingStart: spacing.sm,
       borderColor: colors.accent,
       backgroundColor: colors.accent,
     },

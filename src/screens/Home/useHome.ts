@@ -2,6 +2,7 @@ import type { MonthIndex } from '../../engine/calendar';
 import type { Money } from '../../engine/records';
 import type { Sections } from '../../engine/sections';
 import { getComplianceRate } from '../../engine/summary';
+import { orderTotals, putCurrencyFirst } from '../../engine/totals';
 import type { WatchTap } from '../../engine/watch/messages';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {
@@ -31,17 +32,6 @@ interface Home {
   readonly figures: MonthFigures;
 }
 
-/** Puts `mainCurrency` first, since the first total is the card's large figure. */
-function orderSavings(totals: readonly Money[], mainCurrency: string): Money[] {
-  if (totals.length === 0) {
-    return [{ amount: 0, currency: mainCurrency }];
-  }
-  return [
-    ...totals.filter(total => total.currency === mainCurrency),
-    ...totals.filter(total => total.currency !== mainCurrency),
-  ];
-}
-
 export function useHome(): Home {
   const sections = useAppSelector(selectSections);
   const month = useAppSelector(selectCurrentMonth);
@@ -56,8 +46,8 @@ export function useHome(): Home {
     sections,
     figures: {
       month,
-      savings: orderSavings(summary.saved, currency),
-      pendingSavings: summary.upcoming,
+      savings: orderTotals(summary.saved, currency),
+      pendingSavings: putCurrencyFirst(summary.upcoming, currency),
       compliancePercent: getComplianceRate(summary),
     },
   };

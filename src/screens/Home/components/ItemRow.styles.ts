@@ -4,6 +4,7 @@ import { tokens } from '../../../theme';
 const { radius, size, spacing } = tokens;
 
 export const GAUGE_SIZE = 52;
+export const CONDENSED_GAUGE_SIZE = 44;
 
 export const styles = StyleSheet.create({
   card: { justifyContent: 'center' },
@@ -15,6 +16,7 @@ export const styles = StyleSheet.create({
     paddingEnd: size.touchTarget - spacing.xs,
     borderRadius: radius.card,
   },
+  condensedRow: { gap: spacing.sm },
   stackedRow: {
     flexDirection: 'column',
     alignItems: 'stretch',

@@ -15,11 +15,11 @@ import { Touchable } from '../../../components/Touchable';
 import type { Item } from '../../../engine/records';
 import type { ItemState } from '../../../engine/replay';
 import { useCountdown } from '../../../hooks/useCountdown';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useGaugeLabel } from '../../../hooks/useGaugeLabel';
 import { useServices } from '../../../hooks/useServices';
+import { useTermsLabel } from '../../../hooks/useTermsLabel';
 import { ITEM_ACTIONS } from './itemActions';
-import { GAUGE_SIZE, styles } from './ItemRow.styles';
+import { CONDENSED_GAUGE_SIZE, GAUGE_SIZE, styles } from './ItemRow.styles';
 import { ItemRowText } from './ItemRowText';
 import type { RowLayout } from './useRowLayout';
 
@@ -41,14 +41,14 @@ export const ItemRow = memo(function ItemRowView({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const { formatFrequency, formatMoney } = useFormatter();
   const remainingMs = useCountdown(cooldownEndsAt);
   const gaugeLabel = useGaugeLabel(item.name, remainingMs);
-  const terms = t('home.row.terms', {
-    cost: formatMoney({ amount: costPerUse, currency: item.currency }),
-    frequency: formatFrequency(cooldownSeconds),
-  });
+  const terms = useTermsLabel(
+    { amount: costPerUse, currency: item.currency },
+    cooldownSeconds,
+  );
   const isStacked = layout === 'stacked';
+  const isCondensed = layout === 'compact' || layout === 'narrow';
   const params = { itemId: item.id };
 
   // A row that changes column remounts, so the closing sheet cannot return the focus to it.
@@ -98,13 +98,17 @@ export const ItemRow = memo(function ItemRowView({
         onAccessibilityAction={runAccessibilityAction}
         onPress={openUseSheet}
         onLongPress={openItemForm}
-        style={[styles.row, isStacked && styles.stackedRow]}
+        style={[
+          styles.row,
+          isCondensed && styles.condensedRow,
+          isStacked && styles.stackedRow,
+        ]}
       >
         <ItemGauge
           emoji={item.emoji}
           remainingMs={remainingMs}
           cooldownSeconds={cooldownSeconds}
-          size={GAUGE_SIZE}
+          size={isCondensed ? CONDENSED_GAUGE_SIZE : GAUGE_SIZE}
         />
         <ItemRowText
           name={item.name}

@@ -3,23 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { getDayIndex, getDayStart } from '../../../engine/calendar';
 import type { Timestamp } from '../../../engine/records';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { createAppSelector } from '../../../store/selectors/createAppSelector';
-import {
-  selectNow,
-  selectZone,
-} from '../../../store/selectors/environmentSelectors';
+import { selectTodayStart } from '../../../store/selectors/monthSelectors';
 import { styles } from './ItemRowText.styles';
 import type { RowLayout } from './useRowLayout';
-
-/** End labels depend only on the day, so rows do not re-render on every change of `now`. */
-const selectTodayStart = createAppSelector(
-  [selectNow, selectZone],
-  (now, zone) => getDayStart(getDayIndex(now, zone), zone),
-);
 
 interface ItemRowTextProps {
   readonly name: string;
@@ -70,7 +59,7 @@ export function ItemRowText({
       tone="success"
       icon="check"
       label={t('common.ready')}
-      isSmall={layout === 'compact'}
+      isSmall={layout !== 'regular'}
     />
   );
   const endLabel = isCooling && (
@@ -81,6 +70,7 @@ export function ItemRowText({
 
   switch (layout) {
     case 'regular':
+    case 'compact':
       return (
         <View style={[styles.fill, styles.line]}>
           <View style={[styles.fill, styles.startColumn]}>
@@ -93,7 +83,7 @@ export function ItemRowText({
           </View>
         </View>
       );
-    case 'compact':
+    case 'narrow':
       return (
         <View style={[styles.fill, styles.startColumn]}>
           <View style={styles.line}>

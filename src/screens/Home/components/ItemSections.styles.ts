@@ -2,7 +2,7 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(
   ({ borderWidth, colors, radius, spacing }) => ({
-    columns: { flexDirection: 'row', gap: spacing.lg },
+    columns: { flexDirection: 'row', gap: spacing.md },
     column: { flex: 1 },
     cells: { gap: spacing.sm },
     emptyMessage: {

@@ -12,6 +12,7 @@ import { useCountdown } from '../../../hooks/useCountdown';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useGaugeLabel } from '../../../hooks/useGaugeLabel';
 import { useLayout } from '../../../hooks/useLayout';
+import { useTermsLabel } from '../../../hooks/useTermsLabel';
 import { useTextFit } from '../../../hooks/useTextFit';
 import { selectTodayStart } from '../../../store/selectors/monthSelectors';
 import { GAUGE_SIZE, HEADLINE_CELL, styles } from './StatusCard.styles';
@@ -31,6 +32,10 @@ export function StatusCard({ itemState }: StatusCardProps): ReactElement {
   const canFitText = useTextFit();
   const todayStart = useAppSelector(selectTodayStart);
   const remainingMs = useCountdown(cooldownEndsAt);
+  const terms = useTermsLabel(
+    { amount: costPerUse, currency: item.currency },
+    cooldownSeconds,
+  );
   const gaugeLabel = useGaugeLabel(item.name, remainingMs);
 
   function formatCountdown(durationMs: number): string {
@@ -92,15 +97,7 @@ export function StatusCard({ itemState }: StatusCardProps): ReactElement {
             })}
           </AppText>
         )}
-        <AppText {...detailProps}>
-          {t('home.row.terms', {
-            cost: formatter.formatMoney({
-              amount: costPerUse,
-              currency: item.currency,
-            }),
-            frequency: formatter.formatFrequency(cooldownSeconds),
-          })}
-        </AppText>
+        <AppText {...detailProps}>{terms}</AppText>
       </View>
     </Card>
   );

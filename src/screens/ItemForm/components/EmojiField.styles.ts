@@ -1,7 +1,5 @@
 import { createStyles } from '../../../theme';
 
-export const EMOJI_SIZE = 44;
-const CIRCLE_SIZE = 88;
 const BADGE_SIZE = 32;
 
 export const useStyles = createStyles(
@@ -10,13 +8,6 @@ export const useStyles = createStyles(
       alignSelf: 'center',
       padding: spacing.xs,
       borderRadius: radius.sheet,
-    },
-    circle: {
-      justifyContent: 'center',
-      width: CIRCLE_SIZE,
-      height: CIRCLE_SIZE,
-      borderRadius: radius.pill,
-      backgroundColor: colors.accentTint,
     },
     editBadge: {
       position: 'absolute',

@@ -1,11 +1,11 @@
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { Emoji } from '../../../components/Emoji';
+import { EmojiTile } from '../../../components/EmojiTile';
 import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
-import { EMOJI_SIZE, useStyles } from './EmojiField.styles';
+import { useStyles } from './EmojiField.styles';
 
 // The emoji data is large, so it is evaluated when the picker first opens.
 const EmojiPicker = lazy(async () => ({
@@ -39,9 +39,7 @@ export function EmojiField({ emoji, onChange }: EmojiFieldProps): ReactElement {
         onPress={openPicker}
         style={styles.button}
       >
-        <View style={styles.circle}>
-          <Emoji emoji={emoji} size={EMOJI_SIZE} />
-        </View>
+        <EmojiTile emoji={emoji} size="large" />
         <View style={styles.editBadge}>
           <Icon name="pencil" size="sm" color="onAccent" />
         </View>

@@ -1,8 +1,9 @@
-import { createStyles } from '../../../theme';
+import { StyleSheet } from 'react-native';
+import { tokens } from '../../../theme';
 
-export const EMOJI_SIZE = 24;
+const { radius, size, spacing } = tokens;
 
-export const useStyles = createStyles(({ colors, radius, size, spacing }) => ({
+export const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -12,19 +13,11 @@ export const useStyles = createStyles(({ colors, radius, size, spacing }) => ({
     paddingVertical: spacing.smd,
   },
   stackedRow: { flexDirection: 'column', alignItems: 'flex-start' },
-  emojiTile: {
-    justifyContent: 'center',
-    width: size.touchTarget,
-    height: size.touchTarget,
-    marginEnd: spacing.xs,
-    borderRadius: radius.card,
-    backgroundColor: colors.accentTint,
-  },
-  inlineText: { flex: 1 },
+  inlineText: { flex: 1, marginStart: spacing.xs },
   stackedText: { alignSelf: 'stretch' },
   button: {
     justifyContent: 'center',
     minHeight: size.touchTarget,
     borderRadius: radius.sheet,
   },
-}));
+});

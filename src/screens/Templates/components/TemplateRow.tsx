@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { Emoji } from '../../../components/Emoji';
+import { EmojiTile } from '../../../components/EmojiTile';
 import { Touchable } from '../../../components/Touchable';
 import type { Template } from '../../../engine/templates/templates';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useLayout } from '../../../hooks/useLayout';
-import { EMOJI_SIZE, useStyles } from './TemplateRow.styles';
+import { useTermsLabel } from '../../../hooks/useTermsLabel';
+import { styles } from './TemplateRow.styles';
 
 interface TemplateRowProps {
   readonly template: Template;
@@ -24,24 +24,21 @@ export function TemplateRow({
   onAdd,
 }: TemplateRowProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { isLargeText } = useLayout();
-  const { formatMoney, formatFrequency } = useFormatter();
+  const terms = useTermsLabel(
+    { amount: template.suggestedCost, currency },
+    template.cooldownSeconds,
+  );
   const name = t(`templates.names.${template.id}`);
   const status = isAdded ? 'added' : 'add';
 
   return (
     <View style={[styles.row, isLargeText && styles.stackedRow]}>
-      <View style={styles.emojiTile}>
-        <Emoji emoji={template.emoji} size={EMOJI_SIZE} />
-      </View>
+      <EmojiTile emoji={template.emoji} size="small" />
       <View style={isLargeText ? styles.stackedText : styles.inlineText}>
         <AppText variant="bodyStrong">{name}</AppText>
         <AppText variant="small" color="textSecondary" isTabular>
-          {t('templates.terms', {
-            cost: formatMoney({ amount: template.suggestedCost, currency }),
-            frequency: formatFrequency(template.cooldownSeconds),
-          })}
+          {terms}
         </AppText>
       </View>
       {/* One element serves both states, so that a screen reader keeps its focus. */}
