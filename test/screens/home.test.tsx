@@ -36,6 +36,21 @@ test('savings in two currencies are two totals, the user’s currency first', as
   expect(getSavingsTotals()).toEqual(['$25.00', '¥500']);
 });
 
+test('a German device shows German amounts with English dates', async () => {
+  const app = await startTestApp({
+    systemPreferences: new FakeSystemPreferences({
+      locale: 'de-DE',
+      currency: 'EUR',
+    }),
+  });
+  await app.addItem();
+
+  await renderApp(app);
+
+  expect(screen.getByText('Saved in January')).toBeOnTheScreen();
+  expect(screen.getByText('25,00 € · every week')).toBeOnTheScreen();
+});
+
 test('the savings count up to a new credit', async () => {
   await renderArrivingCredit();
 
@@ -77,6 +92,7 @@ test('a rendering error shows a way back and loses nothing', async () => {
   await app.addItem();
   await renderApp(app);
   await pressButton(/^Takeout,/);
+  await advanceTimers(MS_PER_SECOND);
   fireEvent.press(screen.getByRole('radio', { name: 'Earlier' }));
   consoleError.mockRestore();
 

@@ -1,19 +1,24 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   MS_PER_DAY,
   MS_PER_HOUR,
+  MS_PER_SECOND,
   SECONDS_PER_DAY,
   SECONDS_PER_HOUR,
 } from '../../src/engine/timeUnits';
 import { deleteItem } from '../../src/store/commands/itemCommands';
 import { startTestApp, type TestApp } from '../support/TestApp';
-import { pressButton, renderApp } from './support/renderApp';
+import { advanceTimers, pressButton, renderApp } from './support/renderApp';
 
 beforeEach(() => jest.useFakeTimers());
 
 async function openTakeoutSheet(app: TestApp) {
   await renderApp(app);
   await pressButton(/^Takeout,/);
+}
+
+async function pressImmediately(name: string) {
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 /** Takeout is used in January and is still Cooling in February. */
@@ -27,25 +32,24 @@ async function startInMonthWithoutUses() {
 }
 
 describe('the compliance notice', () => {
-  test('claims no drop when the month has no rate yet', async () => {
+  test('gives only the new rate when the month has none yet', async () => {
     const { app } = await startInMonthWithoutUses();
 
     await openTakeoutSheet(app);
 
     expect(
-      screen.getByText('Your compliance rate will be 0%'),
+      screen.getByText('Your compliance rate will drop'),
     ).toBeOnTheScreen();
+    expect(screen.getByText('to 0%')).toBeOnTheScreen();
   });
 
-  test('claims no drop when the rate is already 0%', async () => {
+  test('says when the rate is already 0%', async () => {
     const { app, itemId } = await startInMonthWithoutUses();
     await app.logUse(itemId);
 
     await openTakeoutSheet(app);
 
-    expect(
-      screen.getByText('Your compliance rate will stay at 0%'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('already at 0%')).toBeOnTheScreen();
   });
 
   test('says "under 1%" when rounding hides the drop', async () => {
@@ -60,6 +64,33 @@ describe('the compliance notice', () => {
 
     expect(screen.getByText('by under 1%')).toBeOnTheScreen();
   });
+});
+
+describe('the second tap of a double tap', () => {
+  test('logs nothing while the sheet is opening', async () => {
+    const app = await startTestApp();
+    const itemId = await app.addItem();
+    await openTakeoutSheet(app);
+
+    await pressImmediately('Use now');
+
+    expect(app.getItemState(itemId).uses).toEqual([]);
+  });
+
+  test.each(['Confirm', 'Wait'])(
+    'does not reach %s after Use anyway',
+    async buttonName => {
+      const app = await startTestApp();
+      await app.addCoolingItem();
+      await openTakeoutSheet(app);
+      await pressButton('Use anyway');
+
+      await pressImmediately(buttonName);
+      await advanceTimers(MS_PER_SECOND);
+
+      expect(screen.getByText('Log Takeout')).toBeOnTheScreen();
+    },
+  );
 });
 
 test('a break plays the warning haptic, then the success haptic', async () => {

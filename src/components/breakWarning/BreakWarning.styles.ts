@@ -6,6 +6,12 @@ const { spacing, typography } = tokens;
 export const styles = StyleSheet.create({
   summary: { gap: spacing.xs },
   gauge: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
+  inlineGauge: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+  caption: { alignItems: 'center' },
   amount: { fontWeight: typography.title.fontWeight },
   rates: {
     flexDirection: 'row',

@@ -22,55 +22,52 @@ function renderFigure(text: string): ReactElement {
   );
 }
 
-/** Says "drop" only if the rate falls: a month can have no rate yet, or already stand at 0%. */
-export function ComplianceNotice({
-  forecast,
+/** The rate before and after, or a phrase where two rounded rates would show no change. */
+function RateChange({
+  forecast: { rateBefore, rateAfter },
 }: ComplianceNoticeProps): ReactElement {
-  const { month, rateBefore, rateAfter } = forecast;
   const { t } = useTranslation();
-  const { formatMonthYear, formatPercent } = useFormatter();
-  const isCurrentMonth = useAppSelector(selectCurrentMonth) === month;
+  const { formatPercent } = useFormatter();
   const before = formatPercent(rateBefore);
   const after = formatPercent(rateAfter);
 
-  function addMonth(message: string): string {
-    return isCurrentMonth
-      ? message
-      : t('useItem.compliance.inMonth', {
-          message,
-          month: formatMonthYear(month),
-        });
+  if (rateBefore === null) {
+    return renderFigure(t('useItem.compliance.firstUse', { after }));
   }
-
-  if (rateBefore === null || rateBefore === 0) {
-    const outcome = rateBefore === rateAfter ? 'stays' : 'becomes';
-    return (
-      <Banner
-        icon="trending-neutral"
-        message={addMonth(t(`useItem.compliance.${outcome}`, { rate: after }))}
-      />
-    );
+  if (rateBefore === 0) {
+    return renderFigure(t('useItem.compliance.alreadyZero', { before }));
   }
-
+  if (rateBefore === rateAfter) {
+    return renderFigure(t('useItem.compliance.dropsSlightly'));
+  }
   return (
-    <Banner
-      icon="trending-down"
-      message={addMonth(t('useItem.compliance.drops'))}
+    <View
+      accessible
+      role="img"
+      aria-label={t('useItem.compliance.change', { before, after })}
+      style={styles.rates}
     >
-      {rateBefore === rateAfter ? (
-        renderFigure(t('useItem.compliance.dropsSlightly'))
-      ) : (
-        <View
-          accessible
-          role="img"
-          aria-label={t('useItem.compliance.change', { before, after })}
-          style={styles.rates}
-        >
-          {renderFigure(before)}
-          <Icon name="arrow-right" size="sm" color="warning" />
-          {renderFigure(after)}
-        </View>
-      )}
+      {renderFigure(before)}
+      <Icon name="arrow-right" size="sm" color="warning" />
+      {renderFigure(after)}
+    </View>
+  );
+}
+
+export function ComplianceNotice({
+  forecast,
+}: ComplianceNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMonthYear } = useFormatter();
+  const isCurrentMonth = useAppSelector(selectCurrentMonth) === forecast.month;
+  const message = isCurrentMonth
+    ? t('useItem.compliance.drops')
+    : t('useItem.compliance.dropsInMonth', {
+        month: formatMonthYear(forecast.month),
+      });
+  return (
+    <Banner icon="trending-down" message={message}>
+      <RateChange forecast={forecast} />
     </Banner>
   );
 }

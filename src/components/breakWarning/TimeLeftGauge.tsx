@@ -12,7 +12,7 @@ import { styles } from './BreakWarning.styles';
 import { useTimeLeftAtUse } from './useTimeLeftAtUse';
 
 const GAUGE_SIZE = 148;
-const LARGE_TEXT_GAUGE_SIZE = 88;
+const UNCAPTIONED_GAUGE_SIZE = 88;
 
 interface TimeLeftGaugeProps {
   readonly forecast: Forecast;
@@ -21,7 +21,8 @@ interface TimeLeftGaugeProps {
 export function TimeLeftGauge({ forecast }: TimeLeftGaugeProps): ReactElement {
   const { assessment, itemState } = forecast;
   const { t } = useTranslation();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isShortLandscape } = useLayout();
+  const isCaptionInside = !isLargeText && !isShortLandscape;
   const { formatTimeLeft } = useFormatter();
   const remainingMs = useTimeLeftAtUse(forecast);
   const label = useGaugeLabel(itemState.item.name, remainingMs);
@@ -32,7 +33,7 @@ export function TimeLeftGauge({ forecast }: TimeLeftGaugeProps): ReactElement {
         variant="title"
         isTabular
         maxFontSizeMultiplier={
-          isLargeText ? undefined : MAX_FONT_SCALE_IN_GAUGE
+          isCaptionInside ? MAX_FONT_SCALE_IN_GAUGE : undefined
         }
       >
         {formatTimeLeft(remainingMs)}
@@ -44,16 +45,21 @@ export function TimeLeftGauge({ forecast }: TimeLeftGaugeProps): ReactElement {
   );
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.gauge}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.gauge, isShortLandscape && styles.inlineGauge]}
+    >
       <ItemGauge
         emoji={itemState.item.emoji}
         remainingMs={remainingMs}
         cooldownSeconds={assessment.cooldownSeconds}
-        size={isLargeText ? LARGE_TEXT_GAUGE_SIZE : GAUGE_SIZE}
+        size={isCaptionInside ? GAUGE_SIZE : UNCAPTIONED_GAUGE_SIZE}
       >
-        {!isLargeText && caption}
+        {isCaptionInside && caption}
       </ItemGauge>
-      {isLargeText && caption}
+      {!isCaptionInside && <View style={styles.caption}>{caption}</View>}
     </View>
   );
 }

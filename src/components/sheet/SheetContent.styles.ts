@@ -3,6 +3,8 @@ import { tokens } from '../../theme';
 
 const { spacing } = tokens;
 
+const SIDE_PADDING = spacing.sm + spacing.smd;
+
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
@@ -20,8 +22,15 @@ export const styles = StyleSheet.create({
   },
   content: {
     gap: spacing.md,
-    paddingHorizontal: spacing.sm + spacing.smd,
+    paddingHorizontal: SIDE_PADDING,
+    paddingBottom: spacing.md,
+  },
+  footer: {
+    paddingHorizontal: SIDE_PADDING,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
   buttons: { gap: spacing.sm },
+  inlineButtons: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  inert: { pointerEvents: 'box-only' },
 });

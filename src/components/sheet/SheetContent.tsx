@@ -13,7 +13,10 @@ import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { styles } from './SheetContent.styles';
+import { useHasJustChanged } from './useHasJustChanged';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
+/** In a shorter window, the keyboard and a pinned footer leave no room for the focused field. */
 const MIN_PINNED_FOOTER_WINDOW_HEIGHT = 660;
 
 export interface SheetContentProps {
@@ -41,11 +44,13 @@ function LiveSheetContent({
   onClose,
 }: SheetContentProps & { readonly dragGesture: PanGesture }): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isShortLandscape } = useLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isShortWindow =
     useWindowDimensions().height < MIN_PINNED_FOOTER_WINDOW_HEIGHT;
   const isHeadingScrolling = isScrollable && isLargeText;
-  const isFooterScrolling = isScrollable && (isLargeText || isShortWindow);
+  const isFooterScrolling =
+    isScrollable && (isLargeText || (isShortWindow && isKeyboardVisible));
 
   // A new title is a new step, which starts at the top.
   const scrollRef = useRef<ScrollView>(null);
@@ -53,6 +58,8 @@ function LiveSheetContent({
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [title]);
   useAnnouncement(title);
+  // A tap meant for the previous step must not reach the button that replaced it.
+  const isNewStep = useHasJustChanged(title);
 
   const heading = !isTitleHidden && (
     <AppText role="heading" variant="title">
@@ -60,7 +67,15 @@ function LiveSheetContent({
     </AppText>
   );
   const buttons = Boolean(footer) && (
-    <View style={styles.buttons}>{footer}</View>
+    <View
+      style={[
+        styles.buttons,
+        isShortLandscape && !isLargeText && styles.inlineButtons,
+        isNewStep && styles.inert,
+      ]}
+    >
+      {footer}
+    </View>
   );
 
   return (
@@ -94,7 +109,7 @@ function LiveSheetContent({
         <View style={styles.fill}>{children}</View>
       )}
       {!isFooterScrolling && buttons && (
-        <View style={styles.content}>{buttons}</View>
+        <View style={styles.footer}>{buttons}</View>
       )}
     </>
   );

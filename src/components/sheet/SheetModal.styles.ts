@@ -5,7 +5,7 @@ const MAX_FULL_HEIGHT = 720;
 
 export const useStyles = createStyles(({ colors, radius, size, spacing }) => ({
   root: { flex: 1, overflow: 'hidden' },
-  closing: { pointerEvents: 'box-only' },
+  inert: { pointerEvents: 'box-only' },
   scrim: { backgroundColor: colors.scrim },
   layer: { flex: 1, pointerEvents: 'box-none' },
   alignBottom: { justifyContent: 'flex-end', marginTop: spacing.md },

@@ -22,7 +22,7 @@ interface SheetModalProps {
   onClosed(): void;
 }
 
-/** The scrim and the moving panel. */
+/** The scrim and the panel. Both ignore touches while they move, such as the second of a double tap. */
 export function SheetModal({
   isOpen,
   isCentered,
@@ -50,7 +50,7 @@ export function SheetModal({
     <SheetQueue>
       <ModalWindow accessibilityLabel={accessibilityLabel} onClose={onClose}>
         <GestureHandlerRootView
-          style={[styles.root, !isOpen && styles.closing]}
+          style={[styles.root, motion.isMoving && styles.inert]}
         >
           <Animated.View
             aria-hidden

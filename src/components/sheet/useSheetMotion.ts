@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import {
   useWindowDimensions,
   type LayoutChangeEvent,
@@ -31,6 +31,8 @@ interface SheetMotionOptions {
 }
 
 interface SheetMotion {
+  /** True while the sheet opens or closes. */
+  readonly isMoving: boolean;
   readonly scrimStyle: AnimatedStyle<ViewStyle>;
   readonly panelStyle: AnimatedStyle<ViewStyle>;
   readonly dragGesture: PanGesture;
@@ -50,12 +52,16 @@ export function useSheetMotion({
   const progress = useSharedValue(isMotionReduced ? 1 : 0);
   const dragOffset = useSharedValue(0);
   const panelHeight = useSharedValue(useWindowDimensions().height);
+  const [hasOpened, setHasOpened] = useState(isMotionReduced);
   const reportClosed = useEffectEvent(onClosed);
 
   useEffect(() => {
-    if (isOpen && isPresented) {
-      progress.set(withTiming(1, { duration: openMs, easing: EASE_OUT }));
+    if (!isOpen || !isPresented) {
+      return undefined;
     }
+    progress.set(withTiming(1, { duration: openMs, easing: EASE_OUT }));
+    const timer = setTimeout(() => setHasOpened(true), openMs);
+    return () => clearTimeout(timer);
   }, [isOpen, isPresented, openMs, progress]);
 
   useEffect(() => {
@@ -95,6 +101,7 @@ export function useSheetMotion({
   });
 
   return {
+    isMoving: !isOpen || !hasOpened,
     scrimStyle,
     panelStyle,
     dragGesture,

@@ -1,4 +1,11 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { App } from '../../../App';
 import type { TestApp } from '../../support/TestApp';
 
@@ -7,9 +14,20 @@ export async function renderApp(app: TestApp) {
   await screen.findByRole('heading', { name: 'Bide' });
 }
 
-/** Returns once the reconcile that the press starts has finished. */
+type TestElement = typeof screen.root;
+
+function isInsideInertView({ parent }: TestElement): boolean {
+  return (
+    parent !== null &&
+    (StyleSheet.flatten(parent.props.style)?.pointerEvents === 'box-only' ||
+      isInsideInertView(parent))
+  );
+}
+
+/** Waits until the button accepts touches, and returns once the resulting reconcile has finished. */
 export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
+  await waitFor(() => expect(isInsideInertView(button)).toBe(false));
   await act(async () => fireEvent.press(button));
 }
 

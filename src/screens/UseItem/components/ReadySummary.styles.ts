@@ -1,16 +1,10 @@
-import { createStyles } from '../../../theme';
+import { StyleSheet } from 'react-native';
+import { tokens } from '../../../theme';
 
-export const EMOJI_SIZE = 44;
+const { spacing } = tokens;
 
-export const useStyles = createStyles(({ colors, radius, spacing }) => ({
+export const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
-  emojiCircle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 2 * EMOJI_SIZE,
-    height: 2 * EMOJI_SIZE,
-    borderRadius: radius.pill,
-    backgroundColor: colors.successTint,
-  },
   name: { alignSelf: 'stretch' },
-}));
+  nameBesideCloseButton: { marginHorizontal: spacing.xl },
+});

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { Emoji } from '../../../components/Emoji';
+import { EmojiTile } from '../../../components/EmojiTile';
 import type { ItemState } from '../../../engine/replay';
 import { getStreaks } from '../../../engine/streaks';
-import { EMOJI_SIZE, useStyles } from './ReadySummary.styles';
+import { useLayout } from '../../../hooks/useLayout';
+import { styles } from './ReadySummary.styles';
 
 const MIN_SHOWN_STREAK = 2;
 
@@ -18,14 +19,19 @@ export function ReadySummary({
   itemState: { item, uses },
 }: ReadySummaryProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const { isShortLandscape } = useLayout();
   const streak = getStreaks(uses).current;
   return (
     <View style={styles.summary}>
-      <View style={styles.emojiCircle}>
-        <Emoji emoji={item.emoji} size={EMOJI_SIZE} />
-      </View>
-      <AppText role="heading" variant="title" isCentered style={styles.name}>
+      {!isShortLandscape && (
+        <EmojiTile emoji={item.emoji} size="large" tone="success" />
+      )}
+      <AppText
+        role="heading"
+        variant="title"
+        isCentered
+        style={[styles.name, isShortLandscape && styles.nameBesideCloseButton]}
+      >
         {item.name}
       </AppText>
       <Badge

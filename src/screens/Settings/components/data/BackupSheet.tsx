@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../../components/Sheet';
-import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { BackupActions } from './BackupActions';
 import { RestoreConfirmation } from './RestoreConfirmation';
 import { RestoreError } from './RestoreError';
@@ -33,7 +32,6 @@ export function BackupSheet({
   const { status } = step;
   const title = t(TITLE_KEYS[status]);
   const isFirstStep = status === 'idle' || status === 'picking';
-  useAnnouncement(isFirstStep ? null : title);
 
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose} onClosed={onClosed}>
