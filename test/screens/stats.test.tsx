@@ -1,18 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MS_PER_DAY, MS_PER_SECOND } from '../../src/engine/timeUnits';
 import { deleteItem } from '../../src/store/commands/itemCommands';
 import { selectMonthStats } from '../../src/store/selectors/statsSelectors';
 import { startTestApp } from '../support/TestApp';
-import { advanceTimers, pressButton, renderApp } from './support/renderApp';
+import {
+  advanceTimers,
+  pressButton,
+  pressTab,
+  renderApp,
+} from './support/renderApp';
 
 const HISTORY_ROW = /^Takeout, Kept/;
 
 beforeEach(() => jest.useFakeTimers());
-
-async function pressTab(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('tab', { name })));
-  await advanceTimers(MS_PER_SECOND);
-}
 
 async function renderStats() {
   const app = await startTestApp();
@@ -33,6 +33,24 @@ test('the delete accessibility action deletes the entry', async () => {
   );
 
   expect(app.getItemState(itemId).uses).toEqual([]);
+});
+
+test('discarding a correction closes its sheet and stores nothing', async () => {
+  const { app, itemId } = await renderStats();
+  await pressButton(HISTORY_ROW);
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Birthday');
+  await pressButton('Close');
+  await advanceTimers(MS_PER_SECOND);
+
+  // Jest's Modal passes `aria-hidden` on to a nested dialog; the real one does not.
+  fireEvent.press(screen.getByText('Discard', { includeHiddenElements: true }));
+
+  await waitFor(() =>
+    expect(
+      screen.queryByText('Edit entry', { includeHiddenElements: true }),
+    ).toBeNull(),
+  );
+  expect(app.getItemState(itemId).uses).toMatchObject([{ note: null }]);
 });
 
 test('a hidden Stats tab recomputes only when it is shown again', async () => {

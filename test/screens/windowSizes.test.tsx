@@ -1,7 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 import { Keyboard, ScrollView } from 'react-native';
+import { MS_PER_DAY } from '../../src/engine/timeUnits';
+import { HistoryRow } from '../../src/screens/Stats/components/HistoryRow';
 import { startTestApp } from '../support/TestApp';
-import { pressButton, renderApp } from './support/renderApp';
+import { pressButton, pressTab, renderApp } from './support/renderApp';
 import { setWindowSize } from './support/setWindowSize';
 
 beforeEach(() => jest.useFakeTimers());
@@ -10,6 +12,16 @@ async function renderCoolingItem() {
   const app = await startTestApp();
   await app.addCoolingItem();
   await renderApp(app);
+}
+
+async function renderStatsWithCosts(costs: number[]) {
+  const app = await startTestApp();
+  for (const costPerUse of costs) {
+    await app.addCoolingItem({ costPerUse });
+  }
+  await app.advanceTime(7 * MS_PER_DAY);
+  await renderApp(app);
+  await pressTab('Stats');
 }
 
 function isInScrollView(buttonName: string) {
@@ -26,6 +38,29 @@ test('a row shows its end date on a phone 360 points wide', async () => {
   await renderCoolingItem();
 
   expect(screen.getByText('Jan 28')).toBeOnTheScreen();
+});
+
+describe('Stats on a phone 390 points wide', () => {
+  beforeEach(() => setWindowSize(390, 844));
+
+  test.each([
+    [2550, '$25.50'],
+    [29_050, '$291'],
+  ])('labels a column of %d hundredths as %s', async (costPerUse, expected) => {
+    await renderStatsWithCosts([costPerUse]);
+
+    const column = screen.getByRole('radio', { name: /^January/ });
+
+    expect(within(column).getByText(expected)).toBeOnTheScreen();
+  });
+
+  test('stacks every cost in History when one is too wide', async () => {
+    await renderStatsWithCosts([450, 124_950]);
+
+    const rows = screen.UNSAFE_getAllByType(HistoryRow);
+
+    expect(rows.map(row => row.props.isCostInline)).toEqual([false, false]);
+  });
 });
 
 test.each([

@@ -7,11 +7,11 @@ import type { Money } from '../../engine/records';
 import type { SavingsTrend } from '../../engine/savingsTrend';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
-import { useTextFit } from '../../hooks/useTextFit';
+import { useTextFit, type Cells } from '../../hooks/useTextFit';
 import { Card } from '../Card';
 import { BarColumn } from './BarColumn';
 import { BarRow } from './BarRow';
-import { COLUMNS_INSET, styles } from './SavingsChart.styles';
+import { COLUMNS_INSET, MIN_AMOUNT_GAP, styles } from './SavingsChart.styles';
 
 interface SavingsChartProps {
   readonly trend: SavingsTrend;
@@ -50,13 +50,17 @@ export function SavingsChart({
     });
   }
 
+  const columns: Cells = {
+    count: months.length,
+    inset: COLUMNS_INSET + months.length * MIN_AMOUNT_GAP,
+  };
   const formatColumnValue = [formatShortMoney, formatRoundedMoney].find(
     formatAmount =>
       !isLargeText &&
       canFitText(
         months.map(({ amount }) => formatAmount({ amount, currency })),
         'caption',
-        { count: months.length, inset: COLUMNS_INSET },
+        columns,
       ),
   );
   const hasColumns = formatColumnValue !== undefined;

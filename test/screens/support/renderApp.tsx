@@ -7,6 +7,7 @@ import {
 } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { App } from '../../../App';
+import { MS_PER_SECOND } from '../../../src/engine/timeUnits';
 import type { TestApp } from '../../support/TestApp';
 
 export async function renderApp(app: TestApp) {
@@ -29,6 +30,12 @@ export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
   await waitFor(() => expect(isInsideInertView(button)).toBe(false));
   await act(async () => fireEvent.press(button));
+}
+
+/** Requires Jest's fake timers. */
+export async function pressTab(name: string) {
+  await act(async () => fireEvent.press(screen.getByRole('tab', { name })));
+  await advanceTimers(MS_PER_SECOND);
 }
 
 /** Requires Jest's fake timers. */

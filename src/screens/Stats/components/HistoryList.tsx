@@ -16,6 +16,7 @@ import { HistoryHeading } from './HistoryHeading';
 import { styles } from './HistoryList.styles';
 import { HistoryRow } from './HistoryRow';
 import { SwipeToDelete } from './SwipeToDelete';
+import { useHasInlineCosts } from './useHasInlineCosts';
 import type { OpenRowRef } from './useSwipeReveal';
 
 /** About four rows beyond each edge. A change of month renders every mounted row again. */
@@ -39,6 +40,7 @@ export function HistoryList({ stats, header }: HistoryListProps): ReactElement {
   const listRef = useRef<FlashListRef<HistoryEntry>>(null);
   useScrollToTop(listRef);
   const entryCount = stats?.history?.length ?? 0;
+  const hasInlineCosts = useHasInlineCosts(stats?.history ?? []);
 
   const renderEntry = useCallback<ListRenderItem<HistoryEntry>>(
     ({ item: entry, index }) => (
@@ -51,6 +53,7 @@ export function HistoryList({ stats, header }: HistoryListProps): ReactElement {
           {isRevealed => (
             <HistoryRow
               entry={entry}
+              isCostInline={hasInlineCosts}
               isDisabled={isRevealed}
               onDelete={deleteEntry}
             />
@@ -58,7 +61,7 @@ export function HistoryList({ stats, header }: HistoryListProps): ReactElement {
         </SwipeToDelete>
       </CardSegment>
     ),
-    [deleteEntry, entryCount],
+    [deleteEntry, entryCount, hasInlineCosts],
   );
 
   return (

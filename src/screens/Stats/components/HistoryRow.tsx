@@ -10,21 +10,23 @@ import type { HistoryEntry } from '../../../engine/history';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLayout } from '../../../hooks/useLayout';
-import { useTextFit } from '../../../hooks/useTextFit';
 import { selectTodayStart } from '../../../store/selectors/monthSelectors';
 import { tokens } from '../../../theme';
-import { INLINE_COST_CELL, styles } from './HistoryRow.styles';
+import { styles } from './HistoryRow.styles';
 
 const DELETE_ACTION = 'delete';
 
 interface HistoryRowProps {
   readonly entry: HistoryEntry;
+  /** False puts the cost above the badge. */
+  readonly isCostInline: boolean;
   readonly isDisabled: boolean;
   onDelete(entry: HistoryEntry): void;
 }
 
 export function HistoryRow({
   entry,
+  isCostInline,
   isDisabled,
   onDelete,
 }: HistoryRowProps): ReactElement {
@@ -32,14 +34,13 @@ export function HistoryRow({
   const navigation = useNavigation();
   const { formatDateTime, formatMoney } = useFormatter();
   const { isLargeText } = useLayout();
-  const canFitText = useTextFit();
   const todayStart = useAppSelector(selectTodayStart);
 
   const { item, log, isFuture } = entry;
   const cost = formatMoney({ amount: log.actualCost, currency: item.currency });
   const date = formatDateTime(log.usedAt, todayStart);
   const warning = isFuture ? t('stats.history.future') : null;
-  const outcomeStyle = canFitText([cost], 'bodyStrong', INLINE_COST_CELL)
+  const outcomeStyle = isCostInline
     ? styles.inlineOutcome
     : styles.narrowOutcome;
 
