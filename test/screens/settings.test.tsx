@@ -87,7 +87,7 @@ test('Restore purchases says when there is nothing to restore', async () => {
 
 test.each([
   ['unavailable', 'pro', 'Not available on this device'],
-  ['notInstalled', 'free', "Install Bide from your watch's app store"],
+  ['notInstalled', 'free', 'Install Bide from your watch’s app store'],
   ['installed', 'plus', 'Installed. Logging needs Pro'],
   ['installed', 'pro', 'Installed and ready to log'],
 ] as const)(
