@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useLayout } from '../hooks/useLayout';
 import { usePreferences } from '../hooks/usePreferences';
+import { useTheme } from '../theme';
 import { useStyles } from './TabBar.styles';
 import type { TabParamList } from './types';
 
@@ -34,6 +35,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const { isWide } = useLayout();
   const { isRightToLeft } = usePreferences();
   const safeArea = isWide
@@ -76,6 +78,7 @@ export function TabBar({
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={label}
+              rippleColor={colors.accentRipple}
               onPress={() => selectTab(route.key, name)}
               style={[styles.tab, !isWide && styles.barTab]}
             >
