@@ -21,4 +21,5 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   message: { flexShrink: 1 },
+  button: { maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppText } from './AppText';
-import { Card } from './Card';
+import { useStyles } from './EmptyCard.styles';
 
 interface EmptyCardProps {
   readonly message: string;
@@ -8,11 +8,15 @@ interface EmptyCardProps {
 
 /** Stands where a section's rows would be. */
 export function EmptyCard({ message }: EmptyCardProps): ReactElement {
+  const styles = useStyles();
   return (
-    <Card>
-      <AppText variant="small" color="textSecondary" isCentered>
-        {message}
-      </AppText>
-    </Card>
+    <AppText
+      variant="small"
+      color="textSecondary"
+      isCentered
+      style={styles.message}
+    >
+      {message}
+    </AppText>
   );
 }

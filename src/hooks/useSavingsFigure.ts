@@ -7,7 +7,7 @@ import { useTotalsFormatter } from './useTotalsFormatter';
 export function useSavingsFigure({
   saved,
   creditCount,
-}: PeriodSummary): Figure {
+}: Pick<PeriodSummary, 'saved' | 'creditCount'>): Figure {
   const { t } = useTranslation();
   const { formatCount } = useFormatter();
   const formatTotals = useTotalsFormatter();

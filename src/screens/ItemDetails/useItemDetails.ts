@@ -13,6 +13,7 @@ import {
   type SavingsTrend,
 } from '../../engine/savingsTrend';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useHasFeature } from '../../hooks/useHasFeature';
 import { usePreferences } from '../../hooks/usePreferences';
 import {
   selectCurrentMonth,
@@ -23,7 +24,6 @@ import {
   selectShownMonth,
   type RequestedMonth,
 } from '../../store/selectors/monthSelectors';
-import { selectHasFeature } from '../../store/selectors/tierSelectors';
 
 interface ItemDetails {
   readonly month: MonthIndex;
@@ -48,9 +48,7 @@ export function useItemDetails(itemState: ItemState): ItemDetails {
   const isMonthLocked = useAppSelector(state =>
     selectIsMonthLocked(state, month),
   );
-  const hasItemStats = useAppSelector(state =>
-    selectHasFeature(state, 'itemStats'),
-  );
+  const hasItemStats = useHasFeature('itemStats');
 
   const figures = useMemo(
     () => (hasItemStats ? getItemFigures(itemState) : null),

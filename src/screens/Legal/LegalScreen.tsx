@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { TopicList } from '../../components/TopicList';
-import { useServices } from '../../hooks/useServices';
+import { useCloudProviderName } from '../../hooks/useCloudProviderName';
 import type { RootScreenProps } from '../../navigation/types';
 import { styles } from './LegalScreen.styles';
 
@@ -35,10 +35,10 @@ export function LegalScreen({
   navigation,
 }: RootScreenProps<'Legal'>): ReactElement {
   const { t } = useTranslation();
-  const { syncStore } = useServices();
+  const provider = useCloudProviderName();
   const { page } = route.params;
   const otherPage = page === 'terms' ? 'privacy' : 'terms';
-  const provider = t(`sync.providers.${syncStore.provider}`);
+
   const topics = TOPICS[page].map(({ key, icon }: Topic) => ({
     icon,
     title: t(`legal.${key}.title`),

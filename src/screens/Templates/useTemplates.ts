@@ -6,12 +6,12 @@ import { getTemplates, type Template } from '../../engine/templates/templates';
 import { FREE_ITEM_LIMIT } from '../../engine/tiers';
 import { useAddItem } from '../../hooks/useAddItem';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useHasFeature } from '../../hooks/useHasFeature';
 import { selectSettings } from '../../store/selectors/dataSelectors';
 import {
   selectItemCount,
   selectItemStates,
 } from '../../store/selectors/itemSelectors';
-import { selectHasFeature } from '../../store/selectors/tierSelectors';
 import type { RootState } from '../../store/types';
 
 export interface TemplateSection {
@@ -40,9 +40,7 @@ export function useTemplates(): TemplatesModel {
   const tryAddItem = useAddItem();
   const { currency } = useAppSelector(selectSettings);
   const itemCount = useAppSelector(selectItemCount);
-  const isUnlimited = useAppSelector(state =>
-    selectHasFeature(state, 'unlimitedItems'),
-  );
+  const isUnlimited = useHasFeature('unlimitedItems');
   const addedIds = useAppSelector(selectAddedTemplateIds, shallowEqual);
   const sections = useMemo(
     () =>

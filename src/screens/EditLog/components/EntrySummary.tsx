@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Emoji } from '../../../components/Emoji';
 import { ListRow } from '../../../components/ListRow';
 import { UseKindBadge } from '../../../components/UseKindBadge';
 import type { HistoryEntry } from '../../../engine/history';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { selectTodayStart } from '../../../store/selectors/monthSelectors';
-import { tokens } from '../../../theme';
 import { useStyles } from './EntrySummary.styles';
 
 interface EntrySummaryProps {
@@ -26,7 +24,7 @@ export function EntrySummary({
         accessible
         title={item.name}
         subtitle={formatDateTime(log.usedAt, todayStart)}
-        leading={<Emoji emoji={item.emoji} size={tokens.iconSize.lg} />}
+        emoji={item.emoji}
         trailing={<UseKindBadge kind={log.kind} />}
       />
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
+import { BannerButton } from '../../../components/BannerButton';
 import { useCommand } from '../../../hooks/useCommand';
 import { dismissCorruptionNotice } from '../../../store/commands/dataCommands';
 
@@ -10,10 +10,8 @@ export function CorruptionNotice(): ReactElement {
   const runCommand = useCommand();
   return (
     <Banner icon="alert-outline" message={t('failure.corrupt.message')}>
-      <Button
+      <BannerButton
         label={t('common.dismiss')}
-        variant="onTint"
-        isCompact
         onPress={() => runCommand(dismissCorruptionNotice())}
       />
     </Banner>

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
+import { BannerButton } from '../../../components/BannerButton';
 import { BreakWarning } from '../../../components/breakWarning/BreakWarning';
 import { WarningButtons } from '../../../components/breakWarning/WarningButtons';
-import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import type { WatchTap } from '../../../engine/watch/messages';
 import { useCommand } from '../../../hooks/useCommand';
@@ -62,10 +62,8 @@ export function HeldUsePrompt({
         icon="watch"
         message={t('useItem.held.banner', { name: item.name })}
       >
-        <Button
+        <BannerButton
           label={t('useItem.held.review')}
-          variant="onTint"
-          isCompact
           onPress={() => setIsPostponed(false)}
         />
       </Banner>

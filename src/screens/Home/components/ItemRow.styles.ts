@@ -16,7 +16,7 @@ export const styles = StyleSheet.create({
     paddingEnd: size.touchTarget - spacing.xs,
     borderRadius: radius.card,
   },
-  condensedRow: { gap: spacing.sm },
+  condensedRow: { gap: spacing.sm, paddingEnd: size.touchTarget - spacing.sm },
   stackedRow: {
     flexDirection: 'column',
     alignItems: 'stretch',

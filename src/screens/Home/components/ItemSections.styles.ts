@@ -1,15 +1,6 @@
-import { createStyles } from '../../../theme';
+import { StyleSheet } from 'react-native';
+import { tokens } from '../../../theme';
 
-export const useStyles = createStyles(
-  ({ borderWidth, colors, radius, spacing }) => ({
-    columns: { flexDirection: 'row', gap: spacing.md },
-    column: { flex: 1 },
-    cells: { gap: spacing.sm },
-    emptyMessage: {
-      padding: spacing.md,
-      borderWidth: borderWidth.thin,
-      borderColor: colors.track,
-      borderRadius: radius.card,
-    },
-  }),
-);
+export const styles = StyleSheet.create({
+  cells: { gap: tokens.spacing.sm },
+});

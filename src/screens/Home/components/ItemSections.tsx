@@ -6,7 +6,8 @@ import Animated, {
   LayoutAnimationConfig,
   LinearTransition,
 } from 'react-native-reanimated';
-import { AppText } from '../../../components/AppText';
+import { Columns } from '../../../components/Columns';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { SectionLabel } from '../../../components/SectionLabel';
 import type { Item } from '../../../engine/records';
 import type { Sections } from '../../../engine/sections';
@@ -15,7 +16,7 @@ import { useLayout } from '../../../hooks/useLayout';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { tokens } from '../../../theme';
 import { ItemRow } from './ItemRow';
-import { useStyles } from './ItemSections.styles';
+import { styles } from './ItemSections.styles';
 import { useRowLayout } from './useRowLayout';
 
 const SECTION_ICONS = {
@@ -41,7 +42,6 @@ export const ItemSections = memo(function ItemSectionsView({
   onOpenMenu,
 }: ItemSectionsProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { isWide } = useLayout();
   const rowLayout = useRowLayout();
   const openItemIdRef = useRef<string | null>(null);
@@ -82,13 +82,7 @@ export const ItemSections = memo(function ItemSectionsView({
     );
     const emptyRow = renderCell(
       `${name}-empty`,
-      <AppText
-        variant="small"
-        color="textSecondary"
-        style={styles.emptyMessage}
-      >
-        {t(`home.emptySection.${name}`)}
-      </AppText>,
+      <EmptyCard message={t(`home.emptySection.${name}`)} />,
     );
     return [
       renderCell(name, heading),
@@ -100,14 +94,11 @@ export const ItemSections = memo(function ItemSectionsView({
   return (
     <LayoutAnimationConfig skipEntering>
       {isWide ? (
-        <View style={styles.columns}>
-          <View style={[styles.cells, styles.column]}>
-            {renderSection('ready')}
-          </View>
-          <View style={[styles.cells, styles.column]}>
-            {renderSection('cooling')}
-          </View>
-        </View>
+        <Columns
+          isSideBySide
+          first={renderSection('ready')}
+          second={renderSection('cooling')}
+        />
       ) : (
         <View style={styles.cells}>
           {[...renderSection('ready'), ...renderSection('cooling')]}

@@ -2,44 +2,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../../components/figures/FigureRow';
 import type { Figure } from '../../../components/figures/FigureTile';
-import { LockedBlock } from '../../../components/LockedBlock';
 import type { ItemFigures } from '../../../engine/itemFigures';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useSavingsFigure } from '../../../hooks/useSavingsFigure';
 
 const STREAK_NAMES = ['current', 'best'] as const;
 
 interface ItemFigureTilesProps {
-  /** Null if the tier locks figures by item. */
-  readonly figures: ItemFigures | null;
+  readonly figures: ItemFigures;
 }
 
 export function ItemFigureTiles({
-  figures,
+  figures: { saved, creditCount, streaks, usualWaitMs },
 }: ItemFigureTilesProps): ReactElement {
   const { t } = useTranslation();
-  const { formatApproximateDuration, formatCount, formatMoney } =
-    useFormatter();
-  if (figures === null) {
-    return (
-      <LockedBlock
-        feature="itemStats"
-        title={t('itemDetails.figures.title')}
-        description={t('itemDetails.figures.locked')}
-      />
-    );
-  }
+  const { formatApproximateDuration, formatCount } = useFormatter();
 
-  const { saved, creditCount, streaks, usualWaitMs } = figures;
   const hasUsualWait = usualWaitMs !== null;
 
   const savedFigure: Figure = {
+    ...useSavingsFigure({ saved: [saved], creditCount }),
     label: t('itemDetails.figures.saved'),
-    values: [formatMoney(saved)],
-    caption: t('stats.creditCount', {
-      count: creditCount,
-      total: formatCount(creditCount),
-    }),
-    color: 'success',
   };
   const usualWaitFigure: Figure = {
     label: t('itemDetails.figures.usualWait'),

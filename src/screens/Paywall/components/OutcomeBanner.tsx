@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
+import { BannerButton } from '../../../components/BannerButton';
 import type { IconName } from '../../../components/Icon';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { Tone } from '../../../theme';
@@ -35,12 +35,7 @@ export function OutcomeBanner({
     <View role="alert" aria-live="polite">
       <Banner message={message} {...APPEARANCES[outcome]}>
         {canRetry && (
-          <Button
-            label={t('common.tryAgain')}
-            variant="onTint"
-            isCompact
-            onPress={onRetry}
-          />
+          <BannerButton label={t('common.tryAgain')} onPress={onRetry} />
         )}
       </Banner>
     </View>

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CardSegment } from '../../../components/CardSegment';
-import { Emoji } from '../../../components/Emoji';
 import { ListRow } from '../../../components/ListRow';
 import { SectionLabel } from '../../../components/SectionLabel';
 import type { CreditEntry, CreditList } from '../../../engine/creditList';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { selectTodayStart } from '../../../store/selectors/monthSelectors';
-import { tokens } from '../../../theme';
 import { styles } from './CreditRow.styles';
 
 export interface CreditRowProps {
@@ -58,7 +56,7 @@ export function CreditRow({
           title={item.name}
           subtitle={date}
           aria-label={[item.name, amount, date].join(', ')}
-          leading={<Emoji emoji={item.emoji} size={tokens.iconSize.lg} />}
+          emoji={item.emoji}
           trailing={
             <AppText
               variant="bodyStrong"

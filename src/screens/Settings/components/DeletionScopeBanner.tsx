@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { useServices } from '../../../hooks/useServices';
+import { useCloudProviderName } from '../../../hooks/useCloudProviderName';
 import { selectSettings } from '../../../store/selectors/dataSelectors';
 import { selectSyncProblem } from '../../../store/selectors/syncSelectors';
 
 /** Says whether `deleteAllData` reaches other devices. */
 export function DeletionScopeBanner(): ReactElement {
   const { t } = useTranslation();
-  const { syncStore } = useServices();
+  const provider = useCloudProviderName();
   const { syncEnabled } = useAppSelector(selectSettings);
   const isSyncPaused = useAppSelector(selectSyncProblem) !== null;
   if (!syncEnabled) {
@@ -23,7 +23,7 @@ export function DeletionScopeBanner(): ReactElement {
   }
 
   const scope = isSyncPaused ? 'allDevicesLater' : 'allDevices';
-  const provider = t(`sync.providers.${syncStore.provider}`);
+
   return (
     <Banner
       icon="cloud-alert-outline"

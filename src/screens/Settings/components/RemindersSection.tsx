@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
+import { BannerButton } from '../../../components/BannerButton';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { styles } from './RemindersSection.styles';
 import { useReminderSettings } from './useReminderSettings';
 
 const TOGGLES = [
@@ -28,11 +27,8 @@ export function RemindersSection(): ReactElement {
           icon="bell-off-outline"
           message={t('settings.reminders.denied')}
         >
-          <Button
+          <BannerButton
             label={t('settings.reminders.openSettings')}
-            variant="onTint"
-            isCompact
-            style={styles.bannerButton}
             onPress={reminders.openNotificationSettings}
           />
         </Banner>

@@ -1,21 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { useTheme } from '../../../theme';
 import { useSubscription } from './useSubscription';
 
 export function SubscriptionSection(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const subscription = useSubscription();
   const { isSubscribed, activeCall } = subscription;
-  const isRestoring = activeCall === 'restore';
   const planAction = isSubscribed ? 'manage' : 'seePlans';
   const openPaywall = (): void => navigation.navigate('Paywall');
 
@@ -46,14 +42,9 @@ export function SubscriptionSection(): ReactElement {
         <ListRow
           icon="restore"
           title={t('settings.subscription.restore')}
-          trailing={
-            isRestoring && (
-              <ActivityIndicator aria-hidden color={colors.accent} />
-            )
-          }
-          hasChevron={!isRestoring}
+          hasChevron
+          isBusy={activeCall === 'restore'}
           isDisabled={activeCall !== null}
-          aria-busy={isRestoring}
           onPress={subscription.startRestore}
         />
       </ListCard>

@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
-import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectHasFeature } from '../../../store/selectors/tierSelectors';
+import { useHasFeature } from '../../../hooks/useHasFeature';
 import { LockedRow } from './LockedRow';
 import { useWatchStatus } from './useWatchStatus';
 
 export function WatchRow(): ReactElement {
   const { t } = useTranslation();
   const status = useWatchStatus();
-  const canLog = useAppSelector(state =>
-    selectHasFeature(state, 'watchLogging'),
-  );
+  const canLog = useHasFeature('watchLogging');
   const rowProps = {
     icon: 'watch-variant',
     title: t('settings.watch.title'),

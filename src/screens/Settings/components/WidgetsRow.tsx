@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
-import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectHasFeature } from '../../../store/selectors/tierSelectors';
+import { useHasFeature } from '../../../hooks/useHasFeature';
 import { LockedRow } from './LockedRow';
 
 export function WidgetsRow(): ReactElement {
   const { t } = useTranslation();
-  const isUnlocked = useAppSelector(state =>
-    selectHasFeature(state, 'widgets'),
-  );
+  const isUnlocked = useHasFeature('widgets');
   const rowProps = {
     icon: 'widgets-outline',
     title: t('settings.widgets.title'),

@@ -7,8 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { LockedBlock } from '../../../components/LockedBlock';
 import { rankByUseCount } from '../../../engine/ranking';
 import { summarizeCategories, type ItemSummary } from '../../../engine/summary';
-import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectHasFeature } from '../../../store/selectors/tierSelectors';
+import { useHasFeature } from '../../../hooks/useHasFeature';
 import { ComplianceBar } from './ComplianceBar';
 
 interface CategoryComplianceCardProps {
@@ -19,9 +18,7 @@ export function CategoryComplianceCard({
   items,
 }: CategoryComplianceCardProps): ReactElement {
   const { t } = useTranslation();
-  const isUnlocked = useAppSelector(state =>
-    selectHasFeature(state, 'categoryStats'),
-  );
+  const isUnlocked = useHasFeature('categoryStats');
   const title = t('stats.byCategory.title');
   if (!isUnlocked) {
     return (

@@ -8,8 +8,7 @@ import { Emoji } from '../../../components/Emoji';
 import { LockedBlock } from '../../../components/LockedBlock';
 import { rankByUseCount } from '../../../engine/ranking';
 import type { ItemSummary } from '../../../engine/summary';
-import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectHasFeature } from '../../../store/selectors/tierSelectors';
+import { useHasFeature } from '../../../hooks/useHasFeature';
 import { tokens } from '../../../theme';
 import { ComplianceBar } from './ComplianceBar';
 
@@ -26,9 +25,7 @@ export function ItemComplianceCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isUnlocked = useAppSelector(state =>
-    selectHasFeature(state, 'itemStats'),
-  );
+  const isUnlocked = useHasFeature('itemStats');
   const title = t('stats.byItem.title');
   if (!isUnlocked) {
     return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
+import { BannerButton } from '../../../components/BannerButton';
 import type { Item, Timestamp, UsageLog } from '../../../engine/records';
 import { useDeleteEntry } from '../../../hooks/useDeleteEntry';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -28,10 +28,8 @@ export function FutureLogNotice({
         time: formatDateTime(log.usedAt, now),
       })}
     >
-      <Button
+      <BannerButton
         label={t('useItem.futureLog.remove')}
-        variant="onTint"
-        isCompact
         onPress={() => deleteEntry({ item, log, isFuture: true })}
       />
     </Banner>

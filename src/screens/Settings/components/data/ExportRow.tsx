@@ -1,19 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { ListRow } from '../../../../components/ListRow';
-import { useAppSelector } from '../../../../hooks/useAppSelector';
-import { selectHasFeature } from '../../../../store/selectors/tierSelectors';
-import { useTheme } from '../../../../theme';
+import { useHasFeature } from '../../../../hooks/useHasFeature';
 import { useFileSave } from './useFileSave';
 
 export function ExportRow(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { isSaving, startSave } = useFileSave('export');
-  const hasFullHistory = useAppSelector(state =>
-    selectHasFeature(state, 'fullHistory'),
-  );
+  const hasFullHistory = useHasFeature('fullHistory');
   return (
     <ListRow
       icon="tray-arrow-up"
@@ -21,12 +15,8 @@ export function ExportRow(): ReactElement {
       subtitle={t(
         `transfer.export.${hasFullHistory ? 'everyUse' : 'recentUses'}`,
       )}
-      trailing={
-        isSaving && <ActivityIndicator aria-hidden color={colors.accent} />
-      }
-      hasChevron={!isSaving}
-      isDisabled={isSaving}
-      aria-busy={isSaving}
+      hasChevron
+      isBusy={isSaving}
       onPress={startSave}
     />
   );

@@ -5,7 +5,7 @@ import { AppText } from '../../../../components/AppText';
 import { Badge } from '../../../../components/Badge';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useAppSelector } from '../../../../hooks/useAppSelector';
-import { useServices } from '../../../../hooks/useServices';
+import { useCloudProviderName } from '../../../../hooks/useCloudProviderName';
 import {
   selectSyncProblem,
   selectSyncState,
@@ -22,7 +22,7 @@ export function SyncDetails({
   isEnabled,
 }: SyncDetailsProps): ReactElement | null {
   const { t } = useTranslation();
-  const provider = t(`sync.providers.${useServices().syncStore.provider}`);
+  const provider = useCloudProviderName();
   const problem = useAppSelector(selectSyncProblem);
   const skippedCount = useAppSelector(selectSyncState).skippedRecords.length;
   const problemText = problem && t(`sync.problems.${problem}`, { provider });

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SwitchRow } from '../../../../components/SwitchRow';
-import { useAppSelector } from '../../../../hooks/useAppSelector';
-import { selectHasFeature } from '../../../../store/selectors/tierSelectors';
+import { useHasFeature } from '../../../../hooks/useHasFeature';
 import { LockedRow } from '../LockedRow';
 import { SyncDetails } from './SyncDetails';
 import { useSyncToggle } from './useSyncToggle';
@@ -11,9 +10,7 @@ import { useSyncToggle } from './useSyncToggle';
 export function SyncRow(): ReactElement {
   const { t } = useTranslation();
   const { isEnabled, isConnecting, statusText, toggleSync } = useSyncToggle();
-  const isUnlocked = useAppSelector(state =>
-    selectHasFeature(state, 'cloudSync'),
-  );
+  const isUnlocked = useHasFeature('cloudSync');
   const rowProps = {
     icon: 'cloud-outline',
     title: t('sync.title'),

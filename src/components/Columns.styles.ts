@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { tokens } from '../../../theme';
+import { tokens } from '../theme';
 
 const { spacing } = tokens;
 
 export const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
-  columns: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
   column: { flex: 1 },
 });
