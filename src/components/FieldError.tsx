@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { useStyles } from './TextField.styles';
 
 interface FieldErrorProps {
@@ -11,13 +10,12 @@ interface FieldErrorProps {
 
 export function FieldError({ message }: FieldErrorProps): ReactElement {
   const styles = useStyles();
-  useAnnouncement(message);
   return (
-    <View role="alert" aria-live="polite" style={styles.errorRow}>
+    <LiveRegion role="alert" announcement={message} style={styles.errorRow}>
       <Icon name="alert-circle-outline" size="md" color="error" />
       <AppText variant="small" color="error" style={styles.shrinkingText}>
         {message}
       </AppText>
-    </View>
+    </LiveRegion>
   );
 }

@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { MonthIndex } from '../engine/calendar';
 import type { MonthBounds } from '../engine/history';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useFormatter } from '../hooks/useFormatter';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { LiveRegion } from './LiveRegion';
 import { styles } from './MonthStepper.styles';
 
 /** The longest month name must fit between the buttons at 320 points. */
@@ -27,9 +27,15 @@ export function MonthStepper({
 }: MonthStepperProps): ReactElement {
   const { t } = useTranslation();
   const label = useFormatter().formatMonthYear(month);
-  useAnnouncement(label);
+  // The month that a screen opens with is not announced.
+  const [hasStepped, setHasStepped] = useState(false);
   const hasPrevious = month > bounds.firstMonth;
   const hasNext = month < bounds.lastMonth;
+
+  function stepMonth(offset: number): void {
+    setHasStepped(true);
+    onChange(month + offset);
+  }
 
   return (
     <View style={[styles.stepper, style]}>
@@ -38,23 +44,23 @@ export function MonthStepper({
         color={hasPrevious ? 'accent' : 'outline'}
         accessibilityLabel={t('stats.previousMonth')}
         isDisabled={!hasPrevious}
-        onPress={() => onChange(month - 1)}
+        onPress={() => stepMonth(-1)}
       />
-      <AppText
-        aria-live="polite"
-        variant="bodyStrong"
-        isCentered
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      <LiveRegion announcement={hasStepped ? label : null} style={styles.label}>
+        <AppText
+          variant="bodyStrong"
+          isCentered
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        >
+          {label}
+        </AppText>
+      </LiveRegion>
       <IconButton
         icon="chevron-right"
         color={hasNext ? 'accent' : 'outline'}
         accessibilityLabel={t('stats.nextMonth')}
         isDisabled={!hasNext}
-        onPress={() => onChange(month + 1)}
+        onPress={() => stepMonth(1)}
       />
     </View>
   );

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
@@ -47,6 +47,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useScreenInsets();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { isWide } = useLayout();
   const column = [styles.column, styles[maxWidth], isWide && styles.wideColumn];
@@ -62,6 +63,8 @@ export function Screen({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
+      collapsable={false}
+      onAccessibilityEscape={leading && navigation.goBack}
       style={styles.screen}
     >
       <View role="main" style={[styles.fill, safeArea]}>

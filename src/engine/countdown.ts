@@ -64,3 +64,7 @@ export function splitTimeLeft(remainingMs: number): TimeLeftPart[] {
     .slice(largestIndex, largestIndex + 2)
     .filter(part => part.count > 0);
 }
+
+export function roundUpToMinute(durationMs: number): number {
+  return Math.ceil(durationMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { MS_PER_MINUTE } from '../engine/timeUnits';
+import { roundUpToMinute } from '../engine/countdown';
 import { useFormatter } from './useFormatter';
 
 /** `Takeout, 2 days 4 hours left`. It omits seconds, which a screen reader would keep repeating. */
@@ -9,9 +9,8 @@ export function useGaugeLabel(name: string, remainingMs: number): string {
   if (remainingMs === 0) {
     return t('common.gauge.ready', { name });
   }
-  const wholeMinutesMs = Math.ceil(remainingMs / MS_PER_MINUTE) * MS_PER_MINUTE;
   return t('common.gauge.cooling', {
     name,
-    timeLeft: formatSpokenTimeLeft(wholeMinutesMs),
+    timeLeft: formatSpokenTimeLeft(roundUpToMinute(remainingMs)),
   });
 }

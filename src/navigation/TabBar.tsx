@@ -63,6 +63,7 @@ export function TabBar({
     >
       <View
         accessibilityRole={TAB_LIST_ROLE}
+        collapsable={false}
         style={isWide ? styles.railTabs : styles.barTabs}
       >
         {state.routes.map((route, index) => {

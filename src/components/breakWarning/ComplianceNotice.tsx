@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { UseForecast } from '../../engine/forecastUse';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormatter } from '../../hooks/useFormatter';
 import { selectCurrentMonth } from '../../store/selectors/environmentSelectors';
+import { AccessibleGroup } from '../AccessibleGroup';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Icon } from '../Icon';
@@ -41,16 +41,14 @@ function RateChange({
     return renderFigure(t('useItem.compliance.dropsSlightly'));
   }
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('useItem.compliance.change', { before, after })}
+    <AccessibleGroup
+      label={t('useItem.compliance.change', { before, after })}
       style={styles.rates}
     >
       {renderFigure(before)}
       <Icon name="arrow-right" size="sm" color="warning" />
       {renderFigure(after)}
-    </View>
+    </AccessibleGroup>
   );
 }
 

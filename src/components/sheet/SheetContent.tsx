@@ -12,6 +12,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { LiveRegion } from '../LiveRegion';
 import { styles } from './SheetContent.styles';
 import { useHasJustChanged } from './useHasJustChanged';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -62,9 +63,11 @@ function LiveSheetContent({
   const isNewStep = useHasJustChanged(title);
 
   const heading = !isTitleHidden && (
-    <AppText role="heading" variant="title">
-      {title}
-    </AppText>
+    <LiveRegion>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+    </LiveRegion>
   );
   const buttons = Boolean(footer) && (
     <View

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { BannerButton } from '../../../components/BannerButton';
 import type { IconName } from '../../../components/Icon';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { LiveRegion } from '../../../components/LiveRegion';
 import type { Tone } from '../../../theme';
 import type { BannerOutcome } from '../usePaywall';
 
@@ -30,14 +29,13 @@ export function OutcomeBanner({
   const { t } = useTranslation();
   const message = t(`paywall.outcomes.${outcome}`);
   const canRetry = outcome === 'unreachable' || outcome === 'refused';
-  useAnnouncement(message);
   return (
-    <View role="alert" aria-live="polite">
+    <LiveRegion role="alert" announcement={message}>
       <Banner message={message} {...APPEARANCES[outcome]}>
         {canRetry && (
           <BannerButton label={t('common.tryAgain')} onPress={onRetry} />
         )}
       </Banner>
-    </View>
+    </LiveRegion>
   );
 }

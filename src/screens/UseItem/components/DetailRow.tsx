@@ -8,6 +8,8 @@ interface DetailRowProps {
   readonly icon: IconName;
   readonly label: string;
   readonly value?: string;
+  /** What a screen reader says in place of `value`. */
+  readonly spokenValue?: string;
   /** A control in place of `value`. */
   readonly children?: ReactNode;
 }
@@ -16,10 +18,16 @@ export function DetailRow({
   icon,
   label,
   value,
+  spokenValue = value,
   children,
 }: DetailRowProps): ReactElement {
   return (
-    <View accessible={value !== undefined} style={styles.row}>
+    <View
+      role="group"
+      accessible={value !== undefined}
+      aria-label={spokenValue && `${label}, ${spokenValue}`}
+      style={styles.row}
+    >
       <View style={styles.label}>
         <Icon name={icon} size="md" />
         <AppText>{label}</AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
+import { LiveRegion } from '../../../../components/LiveRegion';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import type { RestorePreview } from '../../../../runtime/transfer/backupCommands';
 import { useStyles } from './BackupSheet.styles';
@@ -41,7 +42,7 @@ export function RestoreConfirmation({
 
   return (
     <>
-      <View aria-live="polite" style={styles.summary}>
+      <LiveRegion style={styles.summary}>
         {rows.map(([name, value]) => (
           <View key={name} accessible style={styles.summaryRow}>
             <AppText color="textSecondary">
@@ -52,7 +53,7 @@ export function RestoreConfirmation({
             </AppText>
           </View>
         ))}
-      </View>
+      </LiveRegion>
       <AppText color="textSecondary">
         {t(
           `transfer.restore.${hasChanges ? 'previewMessage' : 'unchangedMessage'}`,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
+import { LiveRegion } from '../../../../components/LiveRegion';
 import {
   MAX_BACKUP_MEGABYTES,
   type BackupError,
@@ -25,9 +25,9 @@ export function RestoreError({
   });
   return (
     <>
-      <View role="alert" aria-live="polite">
+      <LiveRegion role="alert" announcement={message}>
         <Banner message={message} icon="alert-circle-outline" tone="error" />
-      </View>
+      </LiveRegion>
       <AppText color="textSecondary">
         {t('transfer.restore.nothingChanged')}
       </AppText>

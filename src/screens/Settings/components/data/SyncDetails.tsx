@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Badge } from '../../../../components/Badge';
-import { useAnnouncement } from '../../../../hooks/useAnnouncement';
+import { LiveRegion } from '../../../../components/LiveRegion';
 import { useAppSelector } from '../../../../hooks/useAppSelector';
 import { useCloudProviderName } from '../../../../hooks/useCloudProviderName';
 import {
@@ -27,7 +27,7 @@ export function SyncDetails({
   const skippedCount = useAppSelector(selectSyncState).skippedRecords.length;
   const problemText = problem && t(`sync.problems.${problem}`, { provider });
   // While sync is off, a problem answers a press of the switch.
-  useAnnouncement(isEnabled ? null : problemText);
+  const announcement = isEnabled ? null : problemText;
 
   const isPaused = isEnabled && problem !== null;
   const hasSkippedRecords = isEnabled && skippedCount > 0;
@@ -39,13 +39,14 @@ export function SyncDetails({
       {isPaused && (
         <Badge label={t('sync.paused')} tone="warning" icon="pause" isSmall />
       )}
-      <AppText
-        aria-live="polite"
-        variant="small"
-        color={isEnabled ? 'textSecondary' : 'warning'}
-      >
-        {problemText ?? t('sync.skipped', { count: skippedCount, provider })}
-      </AppText>
+      <LiveRegion announcement={announcement}>
+        <AppText
+          variant="small"
+          color={isEnabled ? 'textSecondary' : 'warning'}
+        >
+          {problemText ?? t('sync.skipped', { count: skippedCount, provider })}
+        </AppText>
+      </LiveRegion>
       {isPaused && <ResumeSyncAction problem={problem} provider={provider} />}
     </View>
   );
