@@ -1,19 +1,41 @@
 import { defineConfig } from '@playwright/test';
 import { START_TIME_ZONE } from './dev/fakes/FakeClock';
 import { findChromium } from './test/browser/support/findChromium';
+import type { AppTestOptions } from './test/browser/support/test';
 
 const port = process.env.PORT ?? '4173';
 const baseURL = `http://localhost:${port}`;
 const viteOptions = '--config dev/vite.config.mts --logLevel error';
+const launchOptions = { executablePath: findChromium() };
 
-export default defineConfig({
+export default defineConfig<AppTestOptions>({
   projects: [
-    { name: 'tests', testDir: 'test/browser' },
+    {
+      name: 'tests',
+      testDir: 'test/browser',
+      use: {
+        isPageShared: true,
+        launchOptions: {
+          ...launchOptions,
+          // A test ends before V8's optimizing compilers repay their CPU time.
+          args: ['--js-flags=--no-maglev --no-turbofan'],
+        },
+      },
+    },
     { name: 'screenshots', testDir: 'test/screenshots' },
+    {
+      name: 'bench',
+      testDir: 'test/bench/screens',
+      workers: 1,
+      timeout: 600_000,
+      use: { actionTimeout: 30_000, reducedMotion: 'no-preference' },
+    },
   ],
   outputDir: `node_modules/.cache/bide/${port}/results`,
   fullyParallel: true,
   workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
   forbidOnly: process.env.CI !== undefined,
   reporter: 'list',
   use: {
@@ -21,8 +43,9 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: START_TIME_ZONE,
+    reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions,
   },
   webServer: {
     command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions}`,

@@ -16,13 +16,22 @@ body,
   line-height: var(--scaled-line-height) !important;
 }
 
-[data-unmirrored-alignment='start'],
-[data-unmirrored-alignment='left'] {
+body[dir='rtl'] [data-unmirrored-alignment='start'],
+body[dir='rtl'] [data-unmirrored-alignment='left'] {
   text-align: right !important;
 }
 
-[data-unmirrored-alignment='right'] {
+body[dir='rtl'] [data-unmirrored-alignment='right'] {
   text-align: left !important;
+}
+
+/* A phone swaps `left` for `right`, which mirrors the cells of a FlashList grid. */
+body[dir='rtl']
+  [style*='flex-direction:'][style*='position: absolute'][style*=' left:'] {
+  &,
+  :has(> &) {
+    scale: -1 1;
+  }
 }
 
 /* A page cannot set env(safe-area-inset-*), so padding that uses it is overridden. */

@@ -1,6 +1,5 @@
 import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
 import type { Root } from 'react-dom/client';
-import { StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
 import { createRuntime } from '../../src/runtime/createRuntime';
@@ -17,9 +16,9 @@ import {
 } from './Device';
 import './device.css';
 import { ignoreNativeDriverWarning } from './ignoreNativeDriverWarning';
-import { mirrorTextAlignment } from './mirrorTextAlignment';
 import { orderFocusByPosition } from './focusOrder';
 import type { AddressParameters } from './parameters';
+import { RootView } from './RootView';
 import { ICON_FONT_FAMILY, setTextScale } from './textScale';
 
 async function loadIconFont(): Promise<void> {
@@ -72,10 +71,6 @@ export async function launchDevice(
   followBrowserSettings(services);
   followFontScale(services);
   document.addEventListener('keydown', activateOnSpace);
-  if (parameters.rtl) {
-    document.body.dir = 'rtl'; // Modals render outside the root view.
-    mirrorTextAlignment();
-  }
   // On by default only on phones. Without it, hidden tabs stay in the focus order.
   enableScreens();
   orderFocusByPosition();
@@ -83,12 +78,10 @@ export async function launchDevice(
 
   const device = createDevice(services);
   const startup = device.runtime.start();
-  // react-native-web takes the layout direction from `dir`, which React Native's types lack.
-  const directionProps = { dir: parameters.rtl ? 'rtl' : 'ltr' };
   root.render(
-    <View style={StyleSheet.absoluteFill} {...directionProps}>
+    <RootView systemPreferences={services.systemPreferences}>
       <App runtime={device.runtime} />
-    </View>,
+    </RootView>,
   );
   await startup;
   window.bide = device;

@@ -52,7 +52,7 @@ test('deleting the item from Edit closes its details', async ({
 });
 
 test.describe('in a British locale', () => {
-  test.use({ locale: 'en-GB' });
+  test.use({ locale: 'en-GB', isPageShared: false });
 
   test('the calendar starts on Monday', async ({ app, page, stats }) => {
     await app.open({ sample: 'demo' });

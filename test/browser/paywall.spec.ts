@@ -2,8 +2,6 @@ import { fillItemForm } from './support/addItem';
 import { test } from './support/SettingsPage';
 import { expect } from './support/test';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 test.describe('on the free tier with five items', () => {
   test.beforeEach(({ app }) => app.open({ sample: 'demo', tier: 'free' }));
 

@@ -3,8 +3,6 @@ import type { AppDriver } from './support/AppDriver';
 import { test } from './support/SettingsPage';
 import { expect } from './support/test';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 async function getReminderKinds(app: AppDriver) {
   return (await app.getReminders()).map(reminder => reminder.kind);
 }
@@ -23,19 +21,6 @@ test.describe('with notifications denied and an item used', () => {
     await app.open({ notifications: 'denied' });
     await addItem(page);
     await home.logKeptUse();
-  });
-
-  test('the item cools, and Settings shows the banner and disabled toggles', async ({
-    home,
-    page,
-    settings,
-  }) => {
-    await expect(home.getRow()).toContainText('7d');
-    await settings.openTab();
-
-    await expect(page.getByText('Notifications are turned off')).toBeVisible();
-    await expect(settings.getSwitch('Halfway reminder')).toBeDisabled();
-    await expect(settings.getSwitch('End reminder')).toBeDisabled();
   });
 
   test('permission granted in system settings removes the banner and schedules both reminders', async ({

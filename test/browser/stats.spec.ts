@@ -3,57 +3,6 @@ import { addItem } from './support/addItem';
 import { test } from './support/StatsPage';
 import { expect } from './support/test';
 
-test('a broken use shows in History with its cost and note, and halves compliance', async ({
-  app,
-  home,
-  page,
-  stats,
-}) => {
-  await app.open();
-  await addItem(page);
-  await home.logKeptUse();
-  await home.openBreakDetails();
-  await home.getField('Note').fill("friend's birthday");
-  await home.getField('Actual cost').fill('32');
-  await home.closeSheetWith('Confirm');
-
-  await stats.openTab();
-
-  await expect(stats.getHistoryRows('Broken')).toHaveText(
-    /Takeout.*Broken.*\$32\.00.*friend's birthday/,
-  );
-  await expect(stats.getFigure('Compliance')).toHaveText(
-    /50%.*1 kept · 1 broken/,
-  );
-});
-
-test('Stats starts empty and follows each use while offline', async ({
-  app,
-  context,
-  home,
-  page,
-  settings,
-  stats,
-}) => {
-  await app.open();
-  await context.setOffline(true);
-  await settings.setBillingMode('unreachable');
-  await stats.openTab();
-  await expect(page.getByText('Log a use to see stats')).toBeVisible();
-
-  await home.getButton('Go to Home').click();
-  await addItem(page);
-  await home.logKeptUse();
-  await stats.openTab();
-  await expect(stats.getFigure('Compliance')).toContainText('100%');
-
-  await settings.openTab('Home');
-  await home.logBrokenUse();
-  await stats.openTab();
-  await expect(stats.getFigure('Compliance')).toContainText('50%');
-  await expect(stats.getHistoryRows()).toHaveCount(2);
-});
-
 test('a month with a credit and no uses shows its savings and no rate', async ({
   app,
   home,

@@ -3,8 +3,6 @@ import { addItem } from './support/addItem';
 import { test } from './support/HomePage';
 import { expect } from './support/test';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 test('unreadable storage shows a retry screen, and everything is there afterwards', async ({
   app,
   home,

@@ -5,10 +5,7 @@ import { addItem } from './support/addItem';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/test';
 
-test.use({
-  viewport: { width: 1440, height: 900 },
-  contextOptions: { reducedMotion: 'reduce' },
-});
+test.use({ viewport: { width: 1440, height: 900 } });
 
 test.beforeEach(async ({ app }) => {
   await app.open({ bare: false, tier: 'pro', notifications: 'granted' });

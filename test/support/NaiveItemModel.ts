@@ -78,6 +78,17 @@ function simulateEvents(events: ModelEvent[], now: number) {
   return result;
 }
 
+/** `liveEvents` must be in the order in which they were written. */
+export function simulateLiveEvents(liveEvents: ModelEvent[], now: number) {
+  const lastWritten = liveEvents[liveEvents.length - 1]!;
+  return simulateEvents(
+    liveEvents.filter(
+      event => event.date <= now || event.date <= lastWritten.date,
+    ),
+    now,
+  );
+}
+
 export class NaiveItemModel {
   private readonly events: ModelEvent[] = [];
 
@@ -86,14 +97,7 @@ export class NaiveItemModel {
   }
 
   getState(now: number) {
-    const liveEvents = this.getLiveEvents();
-    const lastWritten = liveEvents[liveEvents.length - 1]!;
-    return simulateEvents(
-      liveEvents.filter(
-        event => event.date <= now || event.date <= lastWritten.date,
-      ),
-      now,
-    );
+    return simulateLiveEvents(this.getLiveEvents(), now);
   }
 
   isCoolingAt(date: number) {

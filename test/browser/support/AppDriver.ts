@@ -6,6 +6,9 @@ import {
 } from '../../../dev/browser/Device';
 import type { AddressParameters } from '../../../dev/browser/parameters';
 import { START_TIME } from '../../../dev/fakes/FakeClock';
+import type { Preferences } from '../../../src/services/SystemPreferences';
+
+const IDLE_FRAME_COUNT = 3;
 
 export type OpenOptions = Partial<AddressParameters>;
 
@@ -36,6 +39,44 @@ export class AppDriver {
   async relaunch() {
     await this.page.reload();
     await this.waitForLaunch();
+  }
+
+  async setPreferences(changes: Partial<Preferences>) {
+    await this.page.evaluate(
+      value => window.bide.services.systemPreferences.setPreferences(value),
+      changes,
+    );
+  }
+
+  /** Under a screen reader a notice stays until it is dismissed. */
+  async disableNoticeTimeout() {
+    await this.setPreferences({ isScreenReaderEnabled: true });
+  }
+
+  /** Waits until the DOM has not changed for several frames, then finishes CSS transitions. */
+  async waitUntilIdle() {
+    await this.page.evaluate(async requiredFrameCount => {
+      let idleFrameCount = 0;
+      const observer = new MutationObserver(() => {
+        idleFrameCount = 0;
+      });
+      observer.observe(document.body, {
+        subtree: true,
+        childList: true,
+        attributes: true,
+        characterData: true,
+      });
+      while (idleFrameCount < requiredFrameCount) {
+        idleFrameCount += 1;
+        await new Promise(requestAnimationFrame);
+        await new Promise(resolve => setTimeout(resolve));
+      }
+      observer.disconnect();
+      const transitions = document
+        .getAnimations()
+        .filter(animation => animation instanceof CSSTransition);
+      transitions.forEach(transition => transition.finish());
+    }, IDLE_FRAME_COUNT);
   }
 
   async advanceTime(durationMs: number) {

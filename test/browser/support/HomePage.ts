@@ -49,6 +49,14 @@ class HomePage {
     await this.closeSheetWith('Confirm');
   }
 
+  /** Long-presses the row. */
+  async openEditForm(itemName?: string) {
+    await this.getRow(itemName).hover();
+    await this.page.mouse.down();
+    await this.page.getByRole('heading', { name: 'Edit Item' }).waitFor();
+    await this.page.mouse.up();
+  }
+
   async closeSheetWith(buttonName: string) {
     await this.getButton(buttonName).click();
     await expect(this.page.locator('[aria-modal]')).toHaveCount(0);

@@ -81,7 +81,5 @@ class StatsPage {
 }
 
 export const test = settingsTest.extend<{ stats: StatsPage }>({
-  // Sheets open and close at once, which shortens the setup of every test.
-  contextOptions: { reducedMotion: 'reduce' },
   stats: ({ page }, provide) => provide(new StatsPage(page)),
 });
