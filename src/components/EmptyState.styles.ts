@@ -1,6 +1,9 @@
-import { createStyles } from '../theme';
+import { StyleSheet } from 'react-native';
+import { tokens } from '../theme';
 
-export const useStyles = createStyles(({ colors, radius, size, spacing }) => ({
+const { size, spacing } = tokens;
+
+export const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -12,10 +15,5 @@ export const useStyles = createStyles(({ colors, radius, size, spacing }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xl,
   },
-  iconCircle: {
-    padding: spacing.lg,
-    borderRadius: radius.pill,
-    backgroundColor: colors.accentTint,
-  },
   group: { alignSelf: 'stretch', gap: spacing.sm },
-}));
+});

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
-import { useStyles } from './EmptyState.styles';
-import { Icon, type IconName } from './Icon';
+import { styles } from './EmptyState.styles';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
 
 interface EmptyStateProps {
   readonly title: string;
@@ -21,15 +22,10 @@ export function EmptyState({
   illustration,
   children,
 }: EmptyStateProps): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.container}>
       {illustration}
-      {icon && (
-        <View style={styles.iconCircle}>
-          <Icon name={icon} size="xl" color="accent" />
-        </View>
-      )}
+      {icon && <IconCircle name={icon} size="xl" />}
       <View style={styles.group}>
         <AppText role="heading" variant="title" isCentered>
           {title}

@@ -1,14 +1,12 @@
-import { createStyles } from '../theme';
+import { StyleSheet } from 'react-native';
+import { tokens } from '../theme';
 
-export const useStyles = createStyles(({ colors, radius, spacing }) => ({
+const { spacing } = tokens;
+
+export const styles = StyleSheet.create({
   list: { gap: spacing.lg },
   topic: { alignItems: 'flex-start', gap: spacing.smd },
   inline: { flexDirection: 'row' },
-  iconCircle: {
-    padding: spacing.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.accentTint,
-  },
   text: { alignSelf: 'stretch', gap: spacing.xxs },
   inlineText: { flex: 1 },
-}));
+});

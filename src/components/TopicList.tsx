@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { useStyles } from './TopicList.styles';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { styles } from './TopicList.styles';
 
 interface TopicListProps {
   readonly topics: readonly {
@@ -15,15 +16,12 @@ interface TopicListProps {
 
 /** Short explanations, each with an icon and a heading. */
 export function TopicList({ topics }: TopicListProps): ReactElement {
-  const styles = useStyles();
   const { isLargeText } = useLayout();
   return (
     <View style={styles.list}>
       {topics.map(({ icon, title, body }) => (
         <View key={title} style={[styles.topic, !isLargeText && styles.inline]}>
-          <View style={styles.iconCircle}>
-            <Icon name={icon} size="md" color="accent" />
-          </View>
+          <IconCircle name={icon} size="md" />
           <View style={[styles.text, !isLargeText && styles.inlineText]}>
             <AppText role="heading" variant="bodyStrong">
               {title}

@@ -1,12 +1,10 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { SearchField } from '../../../components/SearchField';
 import { getGroupEmoji, type EmojiGroupId } from '../emoji/emojiCatalog';
 import { searchEmoji } from '../emoji/searchEmoji';
 import { EmojiGrid } from './EmojiGrid';
 import { EmojiGroupTabs } from './EmojiGroupTabs';
-import { styles } from './EmojiPicker.styles';
 
 interface EmojiPickerProps {
   readonly selectedEmoji: string;
@@ -29,13 +27,11 @@ export function EmojiPicker({
 
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          label={t('itemForm.emoji.search')}
-          value={queryText}
-          onChangeText={setQueryText}
-        />
-      </View>
+      <SearchField
+        label={t('itemForm.emoji.search')}
+        value={queryText}
+        onChangeText={setQueryText}
+      />
       {!isSearching && (
         <EmojiGroupTabs selectedId={groupId} onSelect={setGroupId} />
       )}

@@ -4,7 +4,6 @@ import { tokens } from '../../../../theme';
 const { spacing } = tokens;
 
 export const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   options: { flex: 1 },
   list: { padding: spacing.sm },
   note: { padding: spacing.md },

@@ -36,14 +36,12 @@ export function CurrencyPicker({
 
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          label={t('settings.currency.search')}
-          placeholder={t('settings.currency.searchPlaceholder')}
-          value={query}
-          onChangeText={changeQuery}
-        />
-      </View>
+      <SearchField
+        label={t('settings.currency.search')}
+        placeholder={t('settings.currency.searchPlaceholder')}
+        value={query}
+        onChangeText={changeQuery}
+      />
       {matches.length === 0 ? (
         <AppText role="status" color="textSecondary" style={styles.note}>
           {t('settings.currency.noResults')}

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { tokens } from '../../../theme';
+import { tokens } from '../theme';
 
 const { spacing } = tokens;
 
 export const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  container: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });
