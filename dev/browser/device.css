@@ -50,6 +50,13 @@ body[dir='rtl']
   clip-path: inset(50%);
 }
 
+/* Android's own ripple follows the system's animation setting. Paper's web ripple does not. */
+@media (prefers-reduced-motion: reduce) {
+  [data-paper-ripple] {
+    display: none;
+  }
+}
+
 .date-time-field {
   box-sizing: border-box;
   max-width: 100%;

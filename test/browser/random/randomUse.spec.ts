@@ -38,11 +38,9 @@ for (let seed = 1; seed <= RUN_COUNT; seed += 1) {
         await checkTotals(page);
       }
     } finally {
-      await test
-        .info()
-        .attach('actions, latest first', {
-          body: actions.reverse().join('\n'),
-        });
+      await test.info().attach('actions, latest first', {
+        body: actions.reverse().join('\n'),
+      });
     }
   });
 }

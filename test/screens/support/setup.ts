@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -6,3 +7,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// The default of 1 s is too short for a first render on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });

@@ -8,15 +8,17 @@ const OBSERVATION_MS = 1000;
 function observeMotion(maxChangeCount: number) {
   const motions = new Set<string>();
   const valuesByNode = new Map<Node, Record<string, Set<string | null>>>();
-  document.addEventListener('animationstart', () =>
-    motions.add('CSS animation'),
-  );
-  document.addEventListener('transitionrun', ({ propertyName }) => {
-    if (!propertyName.endsWith('color')) {
-      motions.add(`CSS transition of ${propertyName}`);
+
+  function recordCssAnimation(animation: Animation) {
+    if (!(animation instanceof CSSTransition)) {
+      motions.add('CSS animation');
+    } else if (!animation.transitionProperty.endsWith('color')) {
+      motions.add(`CSS transition of ${animation.transitionProperty}`);
     }
-  });
+  }
+
   new MutationObserver(mutations => {
+    document.getAnimations().forEach(recordCssAnimation);
     for (const { target, oldValue, attributeName } of mutations) {
       const property = attributeName ?? 'text';
       const values = valuesByNode.get(target) ?? {};
