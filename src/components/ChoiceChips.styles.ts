@@ -11,6 +11,7 @@ export const useStyles = createStyles(
     chip: {
       flexDirection: 'row',
       alignItems: 'center',
+      gap: spacing.xxs,
       maxWidth: '100%',
       minHeight: size.touchTarget,
       paddingHorizontal: spacing.md,
@@ -20,7 +21,7 @@ export const useStyles = createStyles(
       borderRadius: radius.sheet,
       backgroundColor: colors.card,
     },
-    // Gives up the check mark's width, so that a selection moves no other chip.
+    // Gives up the check mark's width, so that a selection does not rewrap the chips.
     selectedChip: {
       paddingStart: spacing.sm - spacing.xxs,
       paddingEnd: spacing.sm + spacing.xxs,
