@@ -40,6 +40,15 @@ test.describe('a Ready item', () => {
     await expect(home.getSheet()).toContainText('That time is in the future');
     await expect(home.getButton('Log use')).toBeDisabled();
   });
+
+  test('a mistyped year is refused', async ({ home }) => {
+    await home.getRow().click();
+
+    await home.chooseEarlierTime('1027-01-20T12:00');
+
+    await expect(home.getSheet()).toContainText('That date is before 1970');
+    await expect(home.getButton('Log use')).toBeDisabled();
+  });
 });
 
 test.describe('a Cooling item', () => {

@@ -1,5 +1,9 @@
 import { useState } from 'react';
 import { parseNote } from '../../engine/input/parseText';
+import {
+  validateUseTime,
+  type UseTimeError,
+} from '../../engine/input/validateUseTime';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useCommand } from '../../hooks/useCommand';
 import { useCostInput, type CostInput } from '../../hooks/useCostInput';
@@ -19,7 +23,7 @@ interface LogForm {
   readonly noteText: string;
   readonly costInput: CostInput;
   readonly isEdited: boolean;
-  readonly isInFuture: boolean;
+  readonly timeError: UseTimeError | null;
   readonly isValid: boolean;
   setNoteText(text: string): void;
   acceptWarning(): void;
@@ -42,7 +46,7 @@ export function useLogForm(forecast: Forecast, onLogged: () => void): LogForm {
   const note = parseNote(noteText);
   const cost = costInput.result;
   const isCostEdited = !cost.isValid || cost.value !== assessment.costPerUse;
-  const isInFuture = earlierTime !== null && earlierTime > now;
+  const timeError = validateUseTime(earlierTime ?? now, now);
   const brokenStep = isWarningAccepted ? 'details' : 'warning';
 
   function submitUse(): void {
@@ -74,8 +78,8 @@ export function useLogForm(forecast: Forecast, onLogged: () => void): LogForm {
     noteText,
     costInput,
     isEdited: noteText.trim() !== '' || isCostEdited,
-    isInFuture,
-    isValid: note.isValid && cost.isValid && !isInFuture,
+    timeError,
+    isValid: note.isValid && cost.isValid && timeError === null,
     setNoteText,
     acceptWarning: () => setIsWarningAccepted(true),
     submitUse,

@@ -1,5 +1,8 @@
+import {
+  validateUseTime,
+  type UseTimeError,
+} from '../../engine/input/validateUseTime';
 import { findLog } from '../../engine/ledger';
-import { MIN_TIMESTAMP } from '../../engine/limits';
 import {
   applyLogCorrection,
   applyLogDeletion,
@@ -20,18 +23,16 @@ export interface LogUseRequest extends Omit<UseRequest, 'usedAt'> {
   readonly usedAt?: Timestamp;
 }
 
-export type LogUseStatus = UseStatus | 'inFuture' | 'tooEarly';
+export type LogUseStatus = UseStatus | UseTimeError;
 
 /** A sheet creates `request.id` once, when it opens, so that a double tap logs once. */
 export function logUse(request: LogUseRequest): Command<LogUseStatus> {
   return (dispatch, getState, { services }) => {
     const now = services.clock.now();
     const { itemId, usedAt = now } = request;
-    if (usedAt > now) {
-      return 'inFuture';
-    }
-    if (usedAt < MIN_TIMESTAMP) {
-      return 'tooEarly';
+    const timeError = validateUseTime(usedAt, now);
+    if (timeError !== null) {
+      return timeError;
     }
     const ledger = selectLedger(getState(), itemId);
     if (ledger === undefined) {

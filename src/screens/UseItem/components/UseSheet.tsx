@@ -114,7 +114,7 @@ export function UseSheet({
           <WhenField
             earlierTime={earlierTime}
             now={now}
-            isInFuture={form.isInFuture}
+            error={form.timeError}
             onChange={onChangeTime}
           />
           {step === 'confirm' && (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { FieldError } from '../../../components/FieldError';
 import { Touchable } from '../../../components/Touchable';
+import type { UseTimeError } from '../../../engine/input/validateUseTime';
 import type { Timestamp } from '../../../engine/records';
 import { useServices } from '../../../hooks/useServices';
 import { DetailRow } from './DetailRow';
@@ -15,14 +16,14 @@ interface WhenFieldProps {
   /** Null for "Now". */
   readonly earlierTime: Timestamp | null;
   readonly now: Timestamp;
-  readonly isInFuture: boolean;
+  readonly error: UseTimeError | null;
   onChange(earlierTime: Timestamp | null): void;
 }
 
 export function WhenField({
   earlierTime,
   now,
-  isInFuture,
+  error,
   onChange,
 }: WhenFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -71,7 +72,7 @@ export function WhenField({
             accessibilityLabel={t('useItem.when.picker')}
             onChange={onChange}
           />
-          {isInFuture && <FieldError message={t('useItem.when.inFuture')} />}
+          {error && <FieldError message={t(`useItem.when.${error}`)} />}
         </View>
       )}
     </>
