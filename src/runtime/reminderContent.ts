@@ -1,11 +1,18 @@
 import type { TimeZone } from '../engine/calendar';
 import { getRemainingMs } from '../engine/countdown';
-import type { ReminderContent } from '../engine/reminder';
+import type { ReminderContent, ReminderKind } from '../engine/reminder';
 import { isInQuietHours, type PlannedReminder } from '../engine/reminderPlan';
+import type { ItemState } from '../engine/replay';
 import { i18n } from '../locales/i18n';
 import type { Formatter } from '../utils/createFormatter';
 
-export function getReminderContent(
+/** A formatter is replaced when the zone or locale changes, and a state when its item does. */
+const contentCache = new WeakMap<
+  ItemState,
+  { formatter: Formatter } & Partial<Record<ReminderKind, ReminderContent>>
+>();
+
+function createReminderContent(
   { state, kind, fireAt }: PlannedReminder,
   formatter: Formatter,
   zone: TimeZone,
@@ -27,4 +34,22 @@ export function getReminderContent(
     ),
     isSilent: isInQuietHours(fireAt, zone),
   };
+}
+
+/** Cached, because every reconcile compares the text of up to 64 reminders. */
+export function getReminderContent(
+  reminder: PlannedReminder,
+  formatter: Formatter,
+  zone: TimeZone,
+): ReminderContent {
+  let cached = contentCache.get(reminder.state);
+  if (cached?.formatter !== formatter) {
+    cached = { formatter };
+    contentCache.set(reminder.state, cached);
+  }
+  return (cached[reminder.kind] ??= createReminderContent(
+    reminder,
+    formatter,
+    zone,
+  ));
 }

@@ -53,14 +53,15 @@ function LiveSheetContent({
   const isFooterScrolling =
     isScrollable && (isLargeText || (isShortWindow && isKeyboardVisible));
 
-  // A new title is a new step, which starts at the top.
-  const scrollRef = useRef<ScrollView>(null);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [title]);
   useAnnouncement(title);
   // A tap meant for the previous step must not reach the button that replaced it.
   const isNewStep = useHasJustChanged(title);
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (isNewStep) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [isNewStep]);
 
   const heading = !isTitleHidden && (
     <LiveRegion>

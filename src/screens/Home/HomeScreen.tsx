@@ -1,7 +1,6 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import type { Item } from '../../engine/records';
@@ -13,7 +12,6 @@ import { ItemMenu } from './components/ItemMenu';
 import { ItemSections } from './components/ItemSections';
 import { SavingsCard } from './components/SavingsCard';
 import { CorruptionNotice } from './components/CorruptionNotice';
-import { styles } from './HomeScreen.styles';
 import { useHome } from './useHome';
 
 export function HomeScreen(): ReactElement {
@@ -23,16 +21,17 @@ export function HomeScreen(): ReactElement {
   const { hasItems, hasCorruptionNotice, heldUse, sections, figures } =
     useHome();
   const [menuItem, setMenuItem] = useState<Item | null>(null);
-  const scrollRef = useRef<ScrollView>(null);
-  useScrollToTop(scrollRef);
+  // After a use, the figures and the closing sheet are drawn before the rows move.
+  const deferredSections = useDeferredValue(sections);
 
   const openItemForm = (): void => navigation.navigate('ItemForm', {});
   const hasFloatingButton = hasItems && !isWide;
+  const corruptionNotice = hasCorruptionNotice && <CorruptionNotice />;
 
   return (
     <Screen
       title={t('common.appName')}
-      scrollRef={scrollRef}
+      isScrollable={!hasItems}
       headerActions={
         hasItems &&
         isWide && (
@@ -44,17 +43,24 @@ export function HomeScreen(): ReactElement {
         )
       }
       floatingAction={hasFloatingButton && <AddButton onPress={openItemForm} />}
-      contentStyle={hasFloatingButton && styles.contentAboveAddButton}
     >
-      {hasCorruptionNotice && <CorruptionNotice />}
-      {heldUse && <HeldUsePrompt heldUse={heldUse} />}
       {hasItems ? (
-        <>
-          <SavingsCard {...figures} />
-          <ItemSections sections={sections} onOpenMenu={setMenuItem} />
-        </>
+        <ItemSections
+          sections={deferredSections}
+          header={
+            <>
+              {corruptionNotice}
+              {heldUse && <HeldUsePrompt heldUse={heldUse} />}
+              <SavingsCard {...figures} />
+            </>
+          }
+          onOpenMenu={setMenuItem}
+        />
       ) : (
-        <EmptyHome />
+        <>
+          {corruptionNotice}
+          <EmptyHome />
+        </>
       )}
       <ItemMenu item={menuItem} onClose={() => setMenuItem(null)} />
     </Screen>

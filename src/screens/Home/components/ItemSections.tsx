@@ -1,6 +1,7 @@
-import { memo, useRef, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import type { FlatList, ListRenderItemInfo } from 'react-native';
 import Animated, {
   FadeIn,
   LayoutAnimationConfig,
@@ -27,6 +28,10 @@ const SECTION_ICONS = {
 /** One move animates every row between its two positions, most of them off screen in a longer list. */
 const MAX_ANIMATED_ROW_COUNT = 12;
 
+/** Fills a tall phone. The list then mounts one more screen of cells on each side. */
+const INITIAL_CELL_COUNT = 10;
+const WINDOW_SIZE = 3;
+
 const CELL_ANIMATIONS = {
   layout: LinearTransition.duration(tokens.duration.glide),
   entering: FadeIn.duration(tokens.duration.glide),
@@ -34,17 +39,28 @@ const CELL_ANIMATIONS = {
 
 interface ItemSectionsProps {
   readonly sections: Sections;
+  /** Scrolls with the list. */
+  readonly header: ReactElement;
   onOpenMenu(item: Item): void;
 }
 
-export const ItemSections = memo(function ItemSectionsView({
+function renderCell({
+  item: cell,
+}: ListRenderItemInfo<ReactElement>): ReactElement {
+  return cell;
+}
+
+export function ItemSections({
   sections,
+  header,
   onOpenMenu,
 }: ItemSectionsProps): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const rowLayout = useRowLayout();
   const openItemIdRef = useRef<string | null>(null);
+  const listRef = useRef<FlatList<ReactElement>>(null);
+  useScrollToTop(listRef);
   const { formatCount } = useFormatter();
   const isMotionReduced = useReducedMotion();
   const isLongList =
@@ -52,58 +68,66 @@ export const ItemSections = memo(function ItemSectionsView({
   const animations =
     isMotionReduced || isLongList ? undefined : CELL_ANIMATIONS;
 
-  function renderCell(key: string, content: ReactElement): ReactElement {
-    return (
-      <Animated.View key={key} {...animations}>
-        {content}
-      </Animated.View>
-    );
-  }
-
-  function renderSection(name: keyof Sections): ReactElement[] {
-    const itemStates = sections[name];
+  function createCells(name: keyof Sections): ReactElement[] {
+    const rows = sections[name].map(itemState => (
+      <ItemRow
+        key={itemState.item.id}
+        itemState={itemState}
+        layout={rowLayout}
+        openItemIdRef={openItemIdRef}
+        onOpenMenu={onOpenMenu}
+      />
+    ));
     const heading = (
       <SectionLabel
+        key={name}
         {...SECTION_ICONS[name]}
         label={t(`common.${name}`)}
-        detail={formatCount(itemStates.length)}
+        detail={formatCount(rows.length)}
       />
     );
-    const rows = itemStates.map(itemState =>
-      renderCell(
-        itemState.item.id,
-        <ItemRow
-          itemState={itemState}
-          layout={rowLayout}
-          openItemIdRef={openItemIdRef}
-          onOpenMenu={onOpenMenu}
-        />,
-      ),
+    const emptyRow = (
+      <EmptyCard
+        key={`${name}-empty`}
+        message={t(`home.emptySection.${name}`)}
+      />
     );
-    const emptyRow = renderCell(
-      `${name}-empty`,
-      <EmptyCard message={t(`home.emptySection.${name}`)} />,
-    );
-    return [
-      renderCell(name, heading),
-      ...(rows.length > 0 ? rows : [emptyRow]),
-    ];
+    return [heading, ...(rows.length > 0 ? rows : [emptyRow])];
+  }
+
+  function renderColumn(name: keyof Sections): ReactElement[] {
+    return createCells(name).map(cell => (
+      <Animated.View key={cell.key} {...animations}>
+        {cell}
+      </Animated.View>
+    ));
   }
 
   // In one column all cells are siblings, so a row that changes section moves instead of remounting.
+  // Two columns are the same list's footer, so that resizing the window keeps the header mounted.
   return (
-    <LayoutAnimationConfig skipEntering>
-      {isWide ? (
-        <Columns
-          isSideBySide
-          first={renderSection('ready')}
-          second={renderSection('cooling')}
-        />
-      ) : (
-        <View style={styles.cells}>
-          {[...renderSection('ready'), ...renderSection('cooling')]}
-        </View>
-      )}
-    </LayoutAnimationConfig>
+    <Animated.FlatList
+      ref={listRef}
+      data={isWide ? [] : [...createCells('ready'), ...createCells('cooling')]}
+      renderItem={renderCell}
+      itemLayoutAnimation={animations?.layout}
+      initialNumToRender={INITIAL_CELL_COUNT}
+      windowSize={WINDOW_SIZE}
+      contentContainerStyle={[styles.list, !isWide && styles.aboveAddButton]}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      CellRendererComponentStyle={styles.cell}
+      ListFooterComponent={
+        isWide ? (
+          <LayoutAnimationConfig skipEntering>
+            <Columns
+              isSideBySide
+              first={renderColumn('ready')}
+              second={renderColumn('cooling')}
+            />
+          </LayoutAnimationConfig>
+        ) : null
+      }
+    />
   );
-});
+}
