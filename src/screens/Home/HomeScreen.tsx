@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -21,8 +21,6 @@ export function HomeScreen(): ReactElement {
   const { hasItems, hasCorruptionNotice, heldUse, sections, figures } =
     useHome();
   const [menuItem, setMenuItem] = useState<Item | null>(null);
-  // After a use, the figures and the closing sheet are drawn before the rows move.
-  const deferredSections = useDeferredValue(sections);
 
   const openItemForm = (): void => navigation.navigate('ItemForm', {});
   const hasFloatingButton = hasItems && !isWide;
@@ -46,7 +44,7 @@ export function HomeScreen(): ReactElement {
     >
       {hasItems ? (
         <ItemSections
-          sections={deferredSections}
+          sections={sections}
           header={
             <>
               {corruptionNotice}
