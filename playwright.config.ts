@@ -17,8 +17,8 @@ export default defineConfig<AppTestOptions>({
         isPageShared: true,
         launchOptions: {
           ...launchOptions,
-          // A test ends before V8's optimizing compilers repay their CPU time.
-          args: ['--js-flags=--no-maglev --no-turbofan'],
+          // A test ends before V8's optimizing compilers and GC threads repay their CPU time.
+          args: ['--js-flags=--no-maglev --no-turbofan --single-threaded-gc'],
         },
       },
     },

@@ -1,3 +1,4 @@
+import { findAxeViolations } from './accessibility/checks/findAxeViolations';
 import { addItem } from './support/addItem';
 import { test } from './support/HomePage';
 import { expect } from './support/test';
@@ -18,6 +19,13 @@ test('the rail, Ready and Cooling stand side by side', async ({
   expect(readyRow.x).toBeGreaterThan(tab.x + tab.width);
   expect(coolingRow.x).toBeGreaterThan(readyRow.x + readyRow.width);
   expect(coolingRow.y).toBe(readyRow.y);
+});
+
+test('Home with the rail has no axe finding', async ({ app, page }) => {
+  await app.open({ sample: 'demo' });
+  await app.waitUntilIdle();
+
+  expect(await findAxeViolations(page)).toEqual([]);
 });
 
 test('an item is added, used and broken with a pointer', async ({

@@ -4,6 +4,8 @@ import { deleteItem, editItem } from '../../src/store/commands/itemCommands';
 import { selectItemStates } from '../../src/store/selectors/itemSelectors';
 import { startTestApp } from '../support/TestApp';
 
+jest.useFakeTimers();
+
 function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
 }

@@ -161,6 +161,14 @@ export const SCREENS: View[] = [
     expectedText: '/ month',
   },
   {
+    name: 'Paywall while prices load',
+    steps: [
+      configureFakes(({ billing }) => billing.setLatency(600_000)),
+      ...OPEN_PAYWALL,
+    ],
+    expectedText: 'Buy Plus',
+  },
+  {
     name: 'Paywall with the store unreachable',
     steps: [
       configureFakes(({ billing }) => billing.setMode('unreachable')),
