@@ -3,6 +3,7 @@ import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Emoji } from '../../../components/Emoji';
+import { ListCell } from '../../../components/ListCell';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Touchable } from '../../../components/Touchable';
 import type { EmojiEntry } from '../emoji/emojiCatalog';
@@ -32,6 +33,7 @@ function EmojiGridList({
     <FlashList
       ref={listRef}
       data={entries}
+      CellRendererComponent={ListCell}
       numColumns={COLUMN_COUNT}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyCard } from '../../../components/EmptyCard';
+import { ListCell } from '../../../components/ListCell';
 import { LockedBlock } from '../../../components/LockedBlock';
 import { SectionLabel } from '../../../components/SectionLabel';
 import type { MonthIndex } from '../../../engine/calendar';
@@ -57,6 +58,7 @@ export function CreditSections({
   return (
     <FlashList
       data={isFirstFrame ? null : rows}
+      CellRendererComponent={ListCell}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       maintainVisibleContentPosition={{ disabled: true }}

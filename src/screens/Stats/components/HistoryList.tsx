@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CardSegment } from '../../../components/CardSegment';
+import { ListCell } from '../../../components/ListCell';
 import type { HistoryEntry } from '../../../engine/history';
 import { useDeleteEntry } from '../../../hooks/useDeleteEntry';
 import type { MonthStats } from '../../../store/selectors/statsSelectors';
@@ -68,6 +69,7 @@ export function HistoryList({ stats, header }: HistoryListProps): ReactElement {
     <FlashList
       ref={listRef}
       data={stats?.history}
+      CellRendererComponent={ListCell}
       renderItem={renderEntry}
       drawDistance={DRAW_DISTANCE}
       keyExtractor={getEntryKey}

@@ -3,6 +3,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
+import { ListCell } from '../../../../components/ListCell';
 import { SearchField } from '../../../../components/SearchField';
 import { usePreferences } from '../../../../hooks/usePreferences';
 import { CurrencyOption } from './CurrencyOption';
@@ -55,6 +56,7 @@ export function CurrencyPicker({
           <FlashList
             ref={listRef}
             data={matches}
+            CellRendererComponent={ListCell}
             keyExtractor={currency => currency.code}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
