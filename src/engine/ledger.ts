@@ -1,3 +1,4 @@
+import { findPartitionIndex } from './arrays';
 import { MAX_TIMESTAMP } from './limits';
 import type { Item, Ledger, Terms, Timestamp, UsageLog } from './records';
 
@@ -84,6 +85,14 @@ export function upsertRecords(
     terms: upsertSorted(ledger.terms, changes.terms ?? [], compareTerms),
     logs: upsertSorted(ledger.logs, changes.logs ?? [], compareLogs),
   };
+}
+
+/** Unlike `upsertRecords`, neither scans nor sorts. `ledger` must not hold `log.id`. */
+export function insertLog(ledger: Ledger, log: UsageLog): Ledger {
+  const logs = [...ledger.logs];
+  const index = findPartitionIndex(logs, other => compareLogs(other, log) < 0);
+  logs.splice(index, 0, log);
+  return { ...ledger, logs };
 }
 
 /** Replaces the ledger with the same `itemId`. Returns `ledgers` itself if it holds `changed`. */

@@ -1,7 +1,13 @@
 import * as v from 'valibot';
 import { getRemainingMs, type Countdown } from './countdown';
 import { buildCycles, getEffectiveTerms, getLastTerms } from './cycles';
-import { findLog, getLiveItem, getNextVersion, upsertRecords } from './ledger';
+import {
+  findLog,
+  getLiveItem,
+  getNextVersion,
+  insertLog,
+  upsertRecords,
+} from './ledger';
 import type {
   Hundredths,
   Ledger,
@@ -121,7 +127,8 @@ export function applyUse(
   if (log.kind === 'broken' && !request.warned) {
     return { status: 'warningRequired', ledger };
   }
-  return { status: 'logged', ledger: upsertLog(ledger, log) };
+  v.assert(logSchema, log);
+  return { status: 'logged', ledger: insertLog(ledger, log) };
 }
 
 export function applyLogDeletion(
