@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import type { MonthIndex } from '../../engine/calendar';
 import type { Money } from '../../engine/records';
 import type { Sections } from '../../engine/sections';
@@ -5,6 +6,8 @@ import { getComplianceRate } from '../../engine/summary';
 import { orderTotals, putCurrencyFirst } from '../../engine/totals';
 import type { WatchTap } from '../../engine/watch/messages';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useLayout } from '../../hooks/useLayout';
+import { createAppSelector } from '../../store/selectors/createAppSelector';
 import {
   selectHasCorruptionNotice,
   selectHeldUses,
@@ -23,7 +26,7 @@ export interface MonthFigures {
   readonly compliancePercent: number | null;
 }
 
-interface Home {
+export interface Home {
   readonly hasItems: boolean;
   readonly hasCorruptionNotice: boolean;
   /** The first watch use that awaits an answer. */
@@ -32,14 +35,23 @@ interface Home {
   readonly figures: MonthFigures;
 }
 
-export function useHome(): Home {
-  const sections = useAppSelector(selectSections);
-  const month = useAppSelector(selectCurrentMonth);
-  const summary = useAppSelector(selectCurrentMonthSummary);
-  const { currency } = useAppSelector(selectSettings);
-  const hasCorruptionNotice = useAppSelector(selectHasCorruptionNotice);
-  const [heldUse] = useAppSelector(selectHeldUses);
-  return {
+const selectHome = createAppSelector(
+  [
+    selectSections,
+    selectCurrentMonth,
+    selectCurrentMonthSummary,
+    selectSettings,
+    selectHasCorruptionNotice,
+    selectHeldUses,
+  ],
+  (
+    sections,
+    month,
+    summary,
+    { currency },
+    hasCorruptionNotice,
+    [heldUse],
+  ): Home => ({
     hasItems: summary.items.length > 0,
     hasCorruptionNotice,
     heldUse,
@@ -50,5 +62,18 @@ export function useHome(): Home {
       pendingSavings: putCurrencyFirst(summary.upcoming, currency),
       compliancePercent: getComplianceRate(summary),
     },
-  };
+  }),
+);
+
+/**
+ * Lags by one render, so that a sheet starts to close before the rows move. A row that
+ * mounts, as a first item or in another column, must be there when the focus returns to it.
+ */
+export function useHome(): Home {
+  const { isWide } = useLayout();
+  const home = useAppSelector(selectHome);
+  const deferredHome = useDeferredValue(home);
+  return isWide || home.hasItems !== deferredHome.hasItems
+    ? home
+    : deferredHome;
 }

@@ -1,7 +1,7 @@
 import { hasSameElements } from '../../engine/arrays';
 import type { Ledger, Timestamp } from '../../engine/records';
 import { replayLedger, type ItemState } from '../../engine/replay';
-import { splitSections } from '../../engine/sections';
+import { splitSections, type Sections } from '../../engine/sections';
 import type { RootState } from '../types';
 import { createAppSelector } from './createAppSelector';
 import { selectLedgers } from './dataSelectors';
@@ -48,7 +48,15 @@ export function selectItemCount(state: RootState): number {
   return selectItemStates(state).length;
 }
 
+function hasSameSections(left: Sections, right: Sections): boolean {
+  return (
+    hasSameElements(left.ready, right.ready) &&
+    hasSameElements(left.cooling, right.cooling)
+  );
+}
+
 export const selectSections = createAppSelector(
   [selectItemStates, selectNow],
   splitSections,
+  { memoizeOptions: { resultEqualityCheck: hasSameSections } },
 );

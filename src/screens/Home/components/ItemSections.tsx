@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useDeferredValue, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList, ListRenderItemInfo } from 'react-native';
 import Animated, {
@@ -57,10 +57,6 @@ export function ItemSections({
 }: ItemSectionsProps): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  // After a use, the figures are drawn before the rows move. Between two columns a row
-  // remounts, which must happen before the closing sheet returns the focus to it.
-  const deferredSections = useDeferredValue(sections);
-  const shownSections = isWide ? sections : deferredSections;
   const rowLayout = useRowLayout();
   const openItemIdRef = useRef<string | null>(null);
   const listRef = useRef<FlatList<ReactElement>>(null);
@@ -73,7 +69,7 @@ export function ItemSections({
     isMotionReduced || isLongList ? undefined : CELL_ANIMATIONS;
 
   function createCells(name: keyof Sections): ReactElement[] {
-    const rows = shownSections[name].map(itemState => (
+    const rows = sections[name].map(itemState => (
       <ItemRow
         key={itemState.item.id}
         itemState={itemState}
