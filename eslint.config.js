@@ -89,14 +89,6 @@ module.exports = [
   ...reactNativeConfig,
   { ...typescriptConfig, files: ['**/*.mts'] },
   {
-    // The project has no Flow code, and these rules do not load in ESLint 9.
-    files: ['**/*.js'],
-    rules: {
-      'ft-flow/define-flow-type': 'off',
-      'ft-flow/use-flow-type': 'off',
-    },
-  },
-  {
     files: ['**/*.{ts,tsx}'],
     plugins: { import: importPlugin },
     settings: {
