@@ -53,7 +53,7 @@ export function HistoryList({ stats, header }: HistoryListProps): ReactElement {
         >
           {isRevealed => (
             <HistoryRow
-              entry={entry}
+              {...entry}
               isCostInline={hasInlineCosts}
               isDisabled={isRevealed}
               onDelete={deleteEntry}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -16,16 +16,18 @@ import { styles } from './HistoryRow.styles';
 
 const DELETE_ACTION = 'delete';
 
-interface HistoryRowProps {
-  readonly entry: HistoryEntry;
+/** The entry's fields are separate props, because they keep their identity when History changes. */
+interface HistoryRowProps extends HistoryEntry {
   /** False puts the cost above the badge. */
   readonly isCostInline: boolean;
   readonly isDisabled: boolean;
   onDelete(entry: HistoryEntry): void;
 }
 
-export function HistoryRow({
-  entry,
+function HistoryRowView({
+  item,
+  log,
+  isFuture,
   isCostInline,
   isDisabled,
   onDelete,
@@ -36,7 +38,6 @@ export function HistoryRow({
   const { isLargeText } = useLayout();
   const todayStart = useAppSelector(selectTodayStart);
 
-  const { item, log, isFuture } = entry;
   const cost = formatMoney({ amount: log.actualCost, currency: item.currency });
   const date = formatDateTime(log.usedAt, todayStart);
   const warning = isFuture ? t('stats.history.future') : null;
@@ -62,7 +63,7 @@ export function HistoryRow({
       ]}
       onAccessibilityAction={({ nativeEvent }) => {
         if (nativeEvent.actionName === DELETE_ACTION) {
-          onDelete(entry);
+          onDelete({ item, log, isFuture });
         }
       }}
       disabled={isDisabled}
@@ -107,3 +108,5 @@ export function HistoryRow({
     </Touchable>
   );
 }
+
+export const HistoryRow = memo(HistoryRowView);
