@@ -57,7 +57,7 @@ describe('Stats on a phone 390 points wide', () => {
   test('stacks every cost in History when one is too wide', async () => {
     await renderStatsWithCosts([450, 124_950]);
 
-    const rows = screen.UNSAFE_getAllByType(HistoryRow);
+    const rows = screen.UNSAFE_getAllByType(HistoryRow.type);
 
     expect(rows.map(row => row.props.isCostInline)).toEqual([false, false]);
   });
