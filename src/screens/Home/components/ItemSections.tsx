@@ -113,6 +113,8 @@ export function ItemSections({
       itemLayoutAnimation={animations?.layout}
       initialNumToRender={INITIAL_CELL_COUNT}
       windowSize={WINDOW_SIZE}
+      // Android would detach a row while it glides off screen.
+      removeClippedSubviews={false}
       contentContainerStyle={[styles.list, !isWide && styles.aboveAddButton]}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
