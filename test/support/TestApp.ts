@@ -5,7 +5,7 @@ import {
 import type { ItemInput } from '../../src/engine/records';
 import { getComplianceRate } from '../../src/engine/summary';
 import { SECONDS_PER_DAY } from '../../src/engine/timeUnits';
-import { createRuntime, type Runtime } from '../../src/runtime/createRuntime';
+import type { Runtime } from '../../src/runtime/createRuntime';
 import { addItem } from '../../src/store/commands/itemCommands';
 import {
   logUse,
@@ -14,6 +14,7 @@ import {
 import { selectItemState } from '../../src/store/selectors/itemSelectors';
 import { selectCurrentMonthSummary } from '../../src/store/selectors/summarySelectors';
 import type { Command } from '../../src/store/types';
+import { createKillableRuntime } from './createKillableRuntime';
 
 export const TAKEOUT: ItemInput = {
   name: 'Takeout',
@@ -34,7 +35,7 @@ export class TestApp {
 
   constructor(services: FakeServices) {
     this.services = services;
-    this.runtime = createRuntime(services);
+    this.runtime = createKillableRuntime(services);
     runningApps.add(this);
   }
 
@@ -94,7 +95,7 @@ export class TestApp {
 
   async restart() {
     this.runtime.stop();
-    this.runtime = createRuntime(this.services);
+    this.runtime = createKillableRuntime(this.services);
     await this.runtime.start();
   }
 
