@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../../src/engine/timeUnits';
 import type { Preferences } from '../../src/services/SystemPreferences';
 import type { BrowserServices } from './Device';
 
@@ -6,7 +7,6 @@ interface LocaleWithWeekInfo extends Intl.Locale {
   getWeekInfo?(): { firstDay: number };
 }
 
-const DAYS_PER_WEEK = 7;
 const reduceMotionQuery = window.matchMedia('(prefers-reduced-motion: reduce)');
 
 export function readTimeZoneId(): string {

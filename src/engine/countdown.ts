@@ -16,7 +16,10 @@ export interface TimeLeftPart {
   readonly count: number;
 }
 
-export function getRemainingMs(countdown: Countdown, now: Timestamp): number {
+export function getRemainingMs(
+  countdown: Pick<Countdown, 'cooldownEndsAt'>,
+  now: Timestamp,
+): number {
   return Math.max(0, (countdown.cooldownEndsAt ?? now) - now);
 }
 

@@ -58,10 +58,7 @@ export function assessUse(ledger: Ledger, usedAt: Timestamp): UseAssessment {
   const [cycle] = buildCycles(previousUse ? [previousUse] : [], effectiveTerms);
   const { cooldownSeconds, costPerUse } = getLastTerms(effectiveTerms);
   const cooldownEndsAt = cycle?.endsAt ?? null;
-  const remainingMs = getRemainingMs(
-    { cooldownEndsAt, cooldownSeconds },
-    usedAt,
-  );
+  const remainingMs = getRemainingMs({ cooldownEndsAt }, usedAt);
   return {
     kind: remainingMs > 0 ? 'broken' : 'kept',
     cooldownEndsAt,

@@ -1,8 +1,4 @@
-import type { UseCounts } from './summary';
-
-export function getUseCount({ keptCount, brokenCount }: UseCounts): number {
-  return keptCount + brokenCount;
-}
+import { getUseCount, type UseCounts } from './summary';
 
 /** Omits summaries without uses. Most used first, then most kept. */
 export function rankByUseCount<Summary extends UseCounts>(

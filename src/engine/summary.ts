@@ -36,13 +36,16 @@ export interface PeriodSummary extends UseCounts {
   readonly items: readonly ItemSummary[];
 }
 
+export function getUseCount({ keptCount, brokenCount }: UseCounts): number {
+  return keptCount + brokenCount;
+}
+
 /** A whole percentage, or null without uses. */
-export function getComplianceRate({
-  keptCount,
-  brokenCount,
-}: UseCounts): number | null {
-  const useCount = keptCount + brokenCount;
-  return useCount === 0 ? null : Math.round((100 * keptCount) / useCount);
+export function getComplianceRate(counts: UseCounts): number | null {
+  const useCount = getUseCount(counts);
+  return useCount === 0
+    ? null
+    : Math.round((100 * counts.keptCount) / useCount);
 }
 
 export function sliceUses(
@@ -109,7 +112,7 @@ function sumByCurrency(
   })).sort((left, right) => (left.currency < right.currency ? -1 : 1));
 }
 
-function sumUseCounts(counts: readonly UseCounts[]): UseCounts {
+export function sumUseCounts(counts: readonly UseCounts[]): UseCounts {
   return {
     keptCount: sumBy(counts, count => count.keptCount),
     brokenCount: sumBy(counts, count => count.brokenCount),

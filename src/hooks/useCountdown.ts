@@ -1,5 +1,5 @@
 import { useEffect, useReducer } from 'react';
-import { getTickDelay } from '../engine/countdown';
+import { getRemainingMs, getTickDelay } from '../engine/countdown';
 import type { Timestamp } from '../engine/records';
 import type { Clock } from '../services/Clock';
 import { useFormatter } from './useFormatter';
@@ -7,7 +7,7 @@ import { useIsForeground } from './useIsForeground';
 import { useServices } from './useServices';
 
 function readRemainingMs(endsAt: Timestamp | null, clock: Clock): number {
-  return endsAt === null ? 0 : Math.max(0, endsAt - clock.now());
+  return getRemainingMs({ cooldownEndsAt: endsAt }, clock.now());
 }
 
 /**

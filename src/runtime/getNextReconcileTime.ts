@@ -1,9 +1,10 @@
-import { getDayIndex, getDayStart } from '../engine/calendar';
+import { getDayStart } from '../engine/calendar';
 import { getCacheExpiry } from '../engine/entitlement';
 import type { Timestamp } from '../engine/records';
 import { MAX_PENDING_REMINDERS, planReminders } from '../engine/reminderPlan';
 import { selectSettings } from '../store/selectors/dataSelectors';
 import { selectItemStates } from '../store/selectors/itemSelectors';
+import { selectToday } from '../store/selectors/monthSelectors';
 import { selectEntitlement } from '../store/selectors/tierSelectors';
 import type { RootState } from '../store/types';
 
@@ -11,7 +12,7 @@ import type { RootState } from '../store/types';
 export function getNextReconcileTime(state: RootState): Timestamp {
   const { now, zone } = state.environment;
   const itemStates = selectItemStates(state);
-  const nextMidnight = getDayStart(getDayIndex(now, zone) + 1, zone);
+  const nextMidnight = getDayStart(selectToday(state) + 1, zone);
   const times = [
     nextMidnight,
     ...itemStates.map(itemState => itemState.validUntil),

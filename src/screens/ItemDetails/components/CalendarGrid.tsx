@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { UseKindBadge } from '../../../components/UseKindBadge';
 import type { ItemCalendar } from '../../../engine/itemCalendar';
-import { getUseCount } from '../../../engine/ranking';
+import { getUseCount } from '../../../engine/summary';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { selectToday } from '../../../store/selectors/monthSelectors';

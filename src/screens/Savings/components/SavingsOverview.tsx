@@ -6,7 +6,7 @@ import { FigureRow } from '../../../components/figures/FigureRow';
 import type { Figure } from '../../../components/figures/FigureTile';
 import { MonthStepper } from '../../../components/MonthStepper';
 import type { MonthIndex } from '../../../engine/calendar';
-import { getUseCount } from '../../../engine/ranking';
+import { getUseCount } from '../../../engine/summary';
 import { useSavingsFigure } from '../../../hooks/useSavingsFigure';
 import { useTotalsFormatter } from '../../../hooks/useTotalsFormatter';
 import type { MonthSavings } from '../../../store/selectors/statsSelectors';

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarRow } from '../../../components/charts/BarRow';
-import { getUseCount } from '../../../engine/ranking';
-import { getComplianceRate, type UseCounts } from '../../../engine/summary';
+import {
+  getComplianceRate,
+  getUseCount,
+  type UseCounts,
+} from '../../../engine/summary';
 import { useFormatter } from '../../../hooks/useFormatter';
 
 interface ComplianceBarProps {

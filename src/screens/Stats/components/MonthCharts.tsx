@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { SavingsChart } from '../../../components/charts/SavingsChart';
 import type { MonthIndex } from '../../../engine/calendar';
-import { getUseCount } from '../../../engine/ranking';
+import { getUseCount } from '../../../engine/summary';
 import type { MonthStats } from '../../../store/selectors/statsSelectors';
 import { CategoryComplianceCard } from './CategoryComplianceCard';
 import { ItemComplianceCard } from './ItemComplianceCard';
