@@ -13,7 +13,7 @@ import {
 } from './logChanges';
 import type { Hundredths, Ledger, Timestamp } from './records';
 import { replayLedger, type ItemState } from './replay';
-import { getComplianceRate, summarizeItem, summarizePeriod } from './summary';
+import { getComplianceRate, summarizeItem, sumUseCounts } from './summary';
 
 export interface UseForecast {
   readonly assessment: UseAssessment;
@@ -78,12 +78,12 @@ export function forecastUse({
   const previousUseId = findPreviousUse(ledger, usedAt)?.id;
   const month = getMonthIndex(usedAt, zone);
   const range = getMonthRange(month, zone);
-
-  function getRate(itemStates: readonly ItemState[]): number | null {
-    return getComplianceRate(
-      summarizePeriod(itemStates.map(state => summarizeItem(state, range))),
-    );
-  }
+  const summariesBefore = states.map(state => summarizeItem(state, range));
+  const summariesAfter = summariesBefore.map(summary =>
+    summary.state.item.id === ledger.itemId
+      ? summarizeItem(stateAfter, range)
+      : summary,
+  );
 
   return {
     assessment: assessUse(ledger, usedAt),
@@ -92,11 +92,7 @@ export function forecastUse({
       getCreditAmount(stateBefore, previousUseId) -
       getCreditAmount(stateAfter, previousUseId),
     month,
-    rateBefore: getRate(states),
-    rateAfter: getRate(
-      states.map(state =>
-        state.item.id === ledger.itemId ? stateAfter : state,
-      ),
-    ),
+    rateBefore: getComplianceRate(sumUseCounts(summariesBefore)),
+    rateAfter: getComplianceRate(sumUseCounts(summariesAfter)),
   };
 }
