@@ -29,7 +29,7 @@ interface Subscription {
 interface BillingState {
   mode: BillingMode;
   latencyMs: number;
-  /** Google Play reports no expiry date. */
+  /** Google Play reports no expiry date and no deferred downgrade. */
   storeName: 'appStore' | 'googlePlay';
   subscription: Subscription | null;
   /** The tier of a purchase that awaits approval. */
@@ -78,7 +78,7 @@ export class FakeBilling extends StatefulFake<BillingState> implements Billing {
       return { status: 'deferred' };
     }
     this.replaceSubscription(tierId);
-    return { status: 'purchased', ...this.readEntitlement() };
+    return { status: 'purchased', ...this.readEntitlement(), nextTier: tierId };
   }
 
   async restore(): Promise<Entitlement | null> {
@@ -118,10 +118,15 @@ export class FakeBilling extends StatefulFake<BillingState> implements Billing {
     this.setTier('free');
   }
 
+  /** Simulates choosing the next period's tier in the store's own UI, and notifies the app. */
+  changeRenewal(renewalTier: Tier): void {
+    this.setRenewalTier(renewalTier);
+    this.notifyListeners();
+  }
+
   /** Keeps the tier until the end of the paid period. */
   cancelRenewal(): void {
-    this.setRenewalTier('free');
-    this.notifyListeners();
+    this.changeRenewal('free');
   }
 
   approvePendingPurchase(): void {
@@ -179,16 +184,29 @@ export class FakeBilling extends StatefulFake<BillingState> implements Billing {
     };
   }
 
+  /** Differs after each purchase or plan change, but not after a renewal, like Play's token. */
+  private getPurchaseId(): string | null {
+    const { subscription } = this.state;
+    return (
+      subscription &&
+      `${subscription.tier}:${subscription.renewalTier}:${subscription.periodEnd}`
+    );
+  }
+
   private readEntitlement(): Entitlement {
     const active = this.getActiveSubscription();
     if (active === null) {
       return FREE_ENTITLEMENT;
     }
+    const { tier, periodEnd, renewalTier } = active;
+    const isGooglePlay = this.state.storeName === 'googlePlay';
+    const isNextTierHidden = isGooglePlay && tier === 'pro';
     return {
-      tier: active.tier,
-      expiresAt:
-        this.state.storeName === 'googlePlay' ? null : active.periodEnd,
-      willRenew: active.renewalTier !== 'free',
+      tier,
+      expiresAt: isGooglePlay ? null : periodEnd,
+      willRenew: renewalTier !== 'free',
+      nextTier: renewalTier === 'free' || isNextTierHidden ? null : renewalTier,
+      purchaseId: this.getPurchaseId(),
     };
   }
 }

@@ -1,10 +1,28 @@
+import * as v from 'valibot';
 import { NewerFormatError } from './errors';
 
 export interface MigrationContext {
   readonly deviceCurrency: string;
 }
 
+/** `root` is unvalidated. Throwing on a corrupt one would prevent the fallback to its mirror. */
 type Migration = (root: object, context: MigrationContext) => object;
+
+const rootWithEntitlementSchema = v.object({
+  device: v.object({ entitlement: v.object({}) }),
+});
+
+function addEntitlementRenewalFields(root: object): object {
+  if (!v.is(rootWithEntitlementSchema, root)) {
+    return root;
+  }
+  const entitlement = {
+    ...root.device.entitlement,
+    nextTier: null,
+    purchaseId: null,
+  };
+  return { ...root, device: { ...root.device, entitlement } };
+}
 
 /**
  * The migration at index N upgrades a root of format N, where 0 is an empty store.
@@ -37,6 +55,7 @@ const MIGRATIONS: readonly Migration[] = [
     },
     ledgers: [],
   }),
+  addEntitlementRenewalFields,
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { currencySchema, idSchema } from '../engine/recordSchemas';
-import { TIERS } from '../engine/tiers';
+import { PAID_TIERS, TIERS } from '../engine/tiers';
 import { watchTapSchema } from '../engine/watch/messages';
 
 const chunkIdSchema = v.pipe(v.number(), v.integer());
@@ -17,6 +17,8 @@ const deviceStateSchema = v.object({
       tier: v.picklist(TIERS),
       expiresAt: v.nullable(v.number()),
       willRenew: v.boolean(),
+      nextTier: v.nullable(v.picklist(PAID_TIERS)),
+      purchaseId: v.nullable(v.string()),
       checkedAt: v.number(),
     }),
   ),

@@ -20,7 +20,7 @@ export function getNextReconcileTime(state: RootState): Timestamp {
 
   const entitlement = selectEntitlement(state);
   if (entitlement !== null) {
-    times.push(getCacheExpiry(entitlement));
+    times.push(getCacheExpiry(entitlement), entitlement.expiresAt ?? Infinity);
   }
   const plan = planReminders(itemStates, selectSettings(state), now);
   if (plan.length === MAX_PENDING_REMINDERS) {

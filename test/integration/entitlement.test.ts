@@ -38,6 +38,12 @@ async function restartAfter(durationMs: number) {
   await app.restart();
 }
 
+async function scheduleDowngrade(storeName: 'appStore' | 'googlePlay') {
+  app.services.billing.setState({ storeName });
+  await app.runCommand(purchaseTier('pro'));
+  await app.runCommand(purchaseTier('plus'));
+}
+
 describe.each(['appStore', 'googlePlay'] as const)(
   'Pro from %s while offline',
   storeName => {
@@ -162,6 +168,81 @@ describe('a purchase', () => {
 
     await restartAfter(BILLING_PERIOD_MS);
     expect(getTier()).toBe('plus');
+  });
+});
+
+describe.each([
+  ['appStore', START_TIME + BILLING_PERIOD_MS],
+  ['googlePlay', null],
+] as const)('a downgrade on %s', (storeName, periodEnd) => {
+  beforeEach(() => scheduleDowngrade(storeName));
+
+  test.each(['normal', 'unreachable'] as const)(
+    'is still scheduled after a relaunch with the store %s',
+    async mode => {
+      app.services.billing.setMode(mode);
+      await restartAfter(MS_PER_DAY);
+
+      expect(getStatus()).toEqual({
+        kind: 'changing',
+        tier: 'pro',
+        nextTier: 'plus',
+        periodEnd,
+      });
+    },
+  );
+
+  test('is superseded by a cancellation in the store', async () => {
+    app.services.billing.cancelRenewal();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getStatus()).toEqual({ kind: 'ending', tier: 'pro', periodEnd });
+  });
+});
+
+describe('a downgrade', () => {
+  test('that is revoked in the App Store leaves Pro renewing', async () => {
+    await scheduleDowngrade('appStore');
+    app.services.billing.changeRenewal('pro');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getStatus()).toMatchObject({ kind: 'renewing', tier: 'pro' });
+  });
+
+  test('takes effect on its date with the app open and offline', async () => {
+    await scheduleDowngrade('appStore');
+    await restartAfter(BILLING_PERIOD_MS - 1);
+    app.services.billing.setMode('unreachable');
+    app.services.clock.advanceTimeSilently(1);
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(getStatus()).toMatchObject({ kind: 'renewing', tier: 'plus' });
+  });
+
+  test('on another Google Play device makes the renewal unknown', async () => {
+    app.services.billing.setState({ storeName: 'googlePlay' });
+    await app.runCommand(purchaseTier('pro'));
+    app.services.billing.changeRenewal('plus');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getStatus()).toMatchObject({ kind: 'renewalUnknown', tier: 'pro' });
+  });
+
+  test('does not apply to a later Google Play purchase of Pro', async () => {
+    await scheduleDowngrade('googlePlay');
+    app.services.billing.setTier('pro');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getStatus()).toMatchObject({ kind: 'renewalUnknown', tier: 'pro' });
+  });
+
+  test('succeeds although the query after it fails', async () => {
+    await app.runCommand(purchaseTier('pro'));
+    jest
+      .spyOn(app.services.billing, 'getEntitlement')
+      .mockRejectedValueOnce(new Error('simulated failure'));
+
+    expect(await app.runCommand(purchaseTier('plus'))).toBe('deferred');
   });
 });
 

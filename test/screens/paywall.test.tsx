@@ -126,6 +126,16 @@ describe('on Pro', () => {
     await pressButton('Switch to Plus');
 
     expect(screen.getByText(/You keep Pro until/)).toBeOnTheScreen();
-    expect(getButton(/Bide Pro/)).toBeOnTheScreen();
+    expect(getButton(/Bide Pro/)).toHaveTextContent(
+      /Changes to Bide Plus on Feb 20, 2027/,
+    );
+  });
+
+  test('a scheduled downgrade is marked and not for sale', async () => {
+    await pressButton('Switch to Plus');
+    await pressButton(/Change plan/);
+
+    expect(screen.getByText('Next plan')).toBeOnTheScreen();
+    expect(screen.queryByText('Switch to Plus')).toBeNull();
   });
 });

@@ -107,9 +107,12 @@ export function createPlayBilling(nativeModule: Spec): Billing {
       return { status: 'deferred' };
     }
     const entitlement = deriveEntitlement(listSubscriptions(purchases));
-    return entitlement.tier === tier
-      ? { status: 'purchased', ...entitlement }
-      : { status: 'pending' };
+    if (entitlement.tier !== tier) {
+      return { status: 'pending' };
+    }
+    // This token has no deferred downgrade, and a later one would replace the token.
+    const nextTier = entitlement.willRenew ? tier : null;
+    return { status: 'purchased', ...entitlement, nextTier };
   }
 
   async function handlePurchaseFlowError(

@@ -1,4 +1,4 @@
-import type { Entitlement } from '../../engine/entitlement';
+import { FREE_ENTITLEMENT, type Entitlement } from '../../engine/entitlement';
 import { PAID_TIERS, compareTiers, type PaidTier } from '../../engine/tiers';
 import { PRODUCT_IDS } from '../../services/Billing';
 import type {
@@ -28,10 +28,17 @@ export function deriveEntitlement(
   const active = subscriptions.find(
     ({ state, isSuspended }) => state === 'purchased' && !isSuspended,
   );
+  if (active === undefined) {
+    return FREE_ENTITLEMENT;
+  }
+  const { tier, isAutoRenewing, purchaseToken } = active;
   return {
-    tier: active?.tier ?? 'free',
+    tier,
     expiresAt: null,
-    willRenew: active?.isAutoRenewing ?? false,
+    willRenew: isAutoRenewing,
+    // Play lists Pro identically with and without a deferred downgrade. Plus cannot have one.
+    nextTier: isAutoRenewing && tier === 'plus' ? tier : null,
+    purchaseId: purchaseToken,
   };
 }
 

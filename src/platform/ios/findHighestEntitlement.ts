@@ -45,6 +45,20 @@ function grantsTier(
   );
 }
 
+function findNextTier(
+  renewal: StoreKitEntitlement['renewal'],
+): PaidTier | null {
+  // In a grace period the renewal has failed, and neither its success nor its date is known.
+  if (!renewal?.willAutoRenew || renewal.gracePeriodEndsAt !== undefined) {
+    return null;
+  }
+  return (
+    PAID_TIERS_DESCENDING.find(
+      tier => PRODUCT_IDS[tier] === renewal.nextProductId,
+    ) ?? null
+  );
+}
+
 function buildEntitlement(
   { transaction, renewal }: StoreKitEntitlement,
   tier: PaidTier,
@@ -57,5 +71,7 @@ function buildEntitlement(
         : Math.max(transaction.expiresAt, renewal?.gracePeriodEndsAt ?? 0),
     // Subscriptions renew by default, so a missing status never shortens the offline cache.
     willRenew: renewal?.willAutoRenew ?? true,
+    nextTier: findNextTier(renewal),
+    purchaseId: transaction.transactionId,
   };
 }

@@ -18,8 +18,14 @@ export function PaywallScreen({
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
-  const { currentTier, productQuery, activeCall, lastResult, startCall } =
-    usePaywall();
+  const {
+    currentTier,
+    scheduledTier,
+    productQuery,
+    activeCall,
+    lastResult,
+    startCall,
+  } = usePaywall();
   const feature = route.params?.feature;
   const { status, loadProducts } = productQuery;
   const hasLoadFailed = status !== 'loading' && status !== 'loaded';
@@ -64,6 +70,7 @@ export function PaywallScreen({
       <PlanList
         feature={feature}
         currentTier={currentTier}
+        scheduledTier={scheduledTier}
         productQuery={productQuery}
         activeCall={activeCall}
         onBuy={startCall}

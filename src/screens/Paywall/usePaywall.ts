@@ -11,7 +11,10 @@ import {
   type PurchaseOutcome,
   type RestoreOutcome,
 } from '../../store/commands/billingCommands';
-import { selectActiveBillingCall } from '../../store/selectors/billingSelectors';
+import {
+  selectActiveBillingCall,
+  selectScheduledTier,
+} from '../../store/selectors/billingSelectors';
 import { selectTier } from '../../store/selectors/tierSelectors';
 import type { BillingCall } from '../../store/slices/billingSlice';
 import { useCloseOnUpgrade } from './useCloseOnUpgrade';
@@ -30,6 +33,7 @@ interface CallResult {
 
 interface Paywall {
   readonly currentTier: Tier;
+  readonly scheduledTier: PaidTier | null;
   readonly productQuery: ProductQuery;
   readonly activeCall: BillingCall | null;
   readonly lastResult: CallResult | null;
@@ -42,6 +46,7 @@ export function usePaywall(): Paywall {
   const dispatch = useAppDispatch();
   const showNotice = useNotice();
   const currentTier = useAppSelector(selectTier);
+  const scheduledTier = useAppSelector(selectScheduledTier);
   const activeCall = useAppSelector(selectActiveBillingCall);
   const productQuery = useProducts();
   const [lastResult, setLastResult] = useState<CallResult | null>(null);
@@ -88,5 +93,12 @@ export function usePaywall(): Paywall {
     }
   }
 
-  return { currentTier, productQuery, activeCall, lastResult, startCall };
+  return {
+    currentTier,
+    scheduledTier,
+    productQuery,
+    activeCall,
+    lastResult,
+    startCall,
+  };
 }

@@ -1,9 +1,10 @@
 import { StorageWriteError } from '../../database/errors';
-import type { Entitlement } from '../../engine/entitlement';
+import { mergeEntitlement, type Entitlement } from '../../engine/entitlement';
 import type { PaidTier } from '../../engine/tiers';
 import { MS_PER_MINUTE } from '../../engine/timeUnits';
 import {
   BillingError,
+  type Billing,
   type BillingErrorCode,
   type PurchaseResult,
 } from '../../services/Billing';
@@ -29,30 +30,48 @@ export function getBillingErrorCode(error: unknown): BillingErrorCode {
   return error instanceof BillingError ? error.code : 'unreachable';
 }
 
-function cacheEntitlement({
-  tier,
-  expiresAt,
-  willRenew,
-}: Entitlement): Command {
-  return commitData(({ device }, now) => ({
-    device: {
-      ...device,
-      entitlement: { tier, expiresAt, willRenew, checkedAt: now },
-    },
-  }));
+function cacheEntitlement(reported: Entitlement): Command {
+  return commitData(({ device }, checkedAt) => {
+    // Listed by name, because `reported` can be a `PurchaseResult` with further fields.
+    const { tier, expiresAt, willRenew, nextTier, purchaseId } =
+      mergeEntitlement(device.entitlement, reported);
+    const entitlement = {
+      tier,
+      expiresAt,
+      willRenew,
+      nextTier,
+      purchaseId,
+      checkedAt,
+    };
+    return { device: { ...device, entitlement } };
+  });
+}
+
+function queryEntitlement(billing: Billing): Promise<Entitlement> {
+  return awaitWithTimeout(billing.getEntitlement(), ENTITLEMENT_TIMEOUT_MS);
 }
 
 /** Rejects with `BillingError` and leaves the cache as it is if the store does not answer. */
 export function refreshEntitlement(): Command<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const cachedBefore = selectEntitlement(getState());
-    const entitlement = await awaitWithTimeout(
-      services.billing.getEntitlement(),
-      ENTITLEMENT_TIMEOUT_MS,
-    );
+    const entitlement = await queryEntitlement(services.billing);
     // A purchase that completed during the query is newer than the query's answer.
     if (selectEntitlement(getState()) === cachedBefore) {
       dispatch(cacheEntitlement(entitlement));
+    }
+  };
+}
+
+/** Never rejects, because the store has accepted the downgrade whether or not it is cached. */
+function cacheDowngrade(nextTier: PaidTier): Command<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    try {
+      // The query supplies the `purchaseId` that the downgrade issued.
+      const entitlement = await queryEntitlement(services.billing);
+      dispatch(cacheEntitlement({ ...entitlement, willRenew: true, nextTier }));
+    } catch (error) {
+      services.logError(`Caching nextTier=${nextTier} failed`, error);
     }
   };
 }
@@ -76,7 +95,7 @@ function runBillingCall<Outcome>(
   };
 }
 
-/** Never rejects. Only the outcome `purchased` changes the cache. */
+/** Never rejects. Only the outcomes `purchased` and `deferred` change the cache. */
 export function purchaseTier(
   tier: PaidTier,
 ): Command<Promise<PurchaseOutcome>> {
@@ -86,6 +105,8 @@ export function purchaseTier(
         const result = await services.billing.purchase(tier);
         if (result.status === 'purchased') {
           dispatch(cacheEntitlement(result));
+        } else if (result.status === 'deferred') {
+          await dispatch(cacheDowngrade(tier));
         }
         return result.status;
       }),

@@ -1,4 +1,5 @@
 import { getSubscriptionStatus } from '../../engine/subscriptionStatus';
+import type { PaidTier } from '../../engine/tiers';
 import type { BillingCall } from '../slices/billingSlice';
 import type { RootState } from '../types';
 import { createAppSelector } from './createAppSelector';
@@ -13,3 +14,9 @@ export const selectSubscriptionStatus = createAppSelector(
   [selectEntitlement, selectNow],
   getSubscriptionStatus,
 );
+
+/** The tier that replaces the current one at the next renewal, if any. */
+export function selectScheduledTier(state: RootState): PaidTier | null {
+  const status = selectSubscriptionStatus(state);
+  return status.kind === 'changing' ? status.nextTier : null;
+}

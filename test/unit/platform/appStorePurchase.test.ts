@@ -34,6 +34,8 @@ it('grants a purchase before the current entitlements list it', async () => {
     tier: 'plus',
     expiresAt: EXPIRES_AT,
     willRenew: true,
+    nextTier: null,
+    purchaseId: 'transaction-plus',
   });
 });
 

@@ -1,3 +1,4 @@
+import { FREE_ENTITLEMENT } from '../../../src/engine/entitlement';
 import { createAppStoreBilling } from '../../../src/platform/ios/createAppStoreBilling';
 import { PRODUCT_IDS, type Billing } from '../../../src/services/Billing';
 import {
@@ -35,11 +36,7 @@ describe('getProducts', () => {
 
 describe('getEntitlement', () => {
   it('returns the free tier without a subscription', async () => {
-    expect(await billing.getEntitlement()).toEqual({
-      tier: 'free',
-      expiresAt: null,
-      willRenew: false,
-    });
+    expect(await billing.getEntitlement()).toEqual(FREE_ENTITLEMENT);
   });
 
   it('returns a cancelled subscription that is still paid for', async () => {
@@ -51,6 +48,30 @@ describe('getEntitlement', () => {
       tier: 'plus',
       expiresAt: EXPIRES_AT,
       willRenew: false,
+      nextTier: null,
+      purchaseId: 'transaction-plus',
+    });
+  });
+
+  it.each([
+    ['a renewal', 'pro', { nextProductId: PRODUCT_IDS.pro }],
+    ['a downgrade', 'plus', { nextProductId: PRODUCT_IDS.plus }],
+    [
+      'a cancelled subscription',
+      null,
+      { nextProductId: PRODUCT_IDS.plus, willAutoRenew: false },
+    ],
+    [
+      'a grace period',
+      null,
+      { nextProductId: PRODUCT_IDS.pro, gracePeriodEndsAt: EXPIRES_AT + 1 },
+    ],
+  ])('reports %s as nextTier=%s', async (_description, nextTier, renewal) => {
+    storeKit.entitlements = [createEntitlement('pro', renewal)];
+
+    expect(await billing.getEntitlement()).toMatchObject({
+      tier: 'pro',
+      nextTier,
     });
   });
 

@@ -1,3 +1,4 @@
+import { FREE_ENTITLEMENT } from '../../../src/engine/entitlement';
 import { createPlayBilling } from '../../../src/platform/android/createPlayBilling';
 import { PRODUCT_IDS, type Billing } from '../../../src/services/Billing';
 import {
@@ -7,9 +8,19 @@ import {
 } from '../../support/FakePlayBillingModule';
 
 const { plus: PLUS, pro: PRO } = PRODUCT_IDS;
-const FREE_ENTITLEMENT = { tier: 'free', expiresAt: null, willRenew: false };
-const PRO_ENTITLEMENT = { tier: 'pro', expiresAt: null, willRenew: true };
-const PRO_PURCHASED = { status: 'purchased', ...PRO_ENTITLEMENT };
+const PRO_ENTITLEMENT = {
+  tier: 'pro',
+  expiresAt: null,
+  willRenew: true,
+  nextTier: null,
+  purchaseId: `purchase:${PRO}`,
+};
+const PRO_ALREADY_OWNED = { status: 'purchased', ...PRO_ENTITLEMENT };
+const PRO_PURCHASED = {
+  ...PRO_ALREADY_OWNED,
+  nextTier: 'pro',
+  purchaseId: 'flow:1',
+};
 
 let play: FakePlayBillingModule;
 let billing: Billing;
@@ -57,6 +68,12 @@ describe('getEntitlement', () => {
     play.purchases = [createPlayPurchase(PLUS), createPlayPurchase(PRO)];
 
     expect(await billing.getEntitlement()).toEqual(PRO_ENTITLEMENT);
+  });
+
+  it('reports that Plus renews as Plus', async () => {
+    play.purchases = [createPlayPurchase(PLUS)];
+
+    expect(await billing.getEntitlement()).toMatchObject({ nextTier: 'plus' });
   });
 
   it('grants a cancelled subscription while Play lists it', async () => {
@@ -132,7 +149,7 @@ describe('purchase', () => {
   it('starts no purchase of the active tier', async () => {
     play.purchases = [createPlayPurchase(PRO)];
 
-    expect(await billing.purchase('pro')).toEqual(PRO_PURCHASED);
+    expect(await billing.purchase('pro')).toEqual(PRO_ALREADY_OWNED);
     expect(play.flows).toEqual([]);
   });
 
@@ -147,7 +164,7 @@ describe('purchase', () => {
     jest.spyOn(play, 'queryPurchases').mockResolvedValueOnce([]);
     play.failures.launchPurchaseFlow = 'ITEM_ALREADY_OWNED';
 
-    expect(await billing.purchase('pro')).toEqual(PRO_PURCHASED);
+    expect(await billing.purchase('pro')).toEqual(PRO_ALREADY_OWNED);
   });
 
   it.each([
@@ -177,7 +194,10 @@ describe('a change of tier', () => {
     play.purchases = [createPlayPurchase(PRO)];
 
     expect(await billing.purchase('plus')).toEqual({ status: 'deferred' });
-    expect(await billing.getEntitlement()).toEqual(PRO_ENTITLEMENT);
+    expect(await billing.getEntitlement()).toEqual({
+      ...PRO_ENTITLEMENT,
+      purchaseId: 'flow:1',
+    });
   });
 
   it('acknowledges the token that a downgrade issues', async () => {

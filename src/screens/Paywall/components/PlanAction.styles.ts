@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { tokens } from '../../../theme';
 
 export const styles = StyleSheet.create({
-  currentPlan: {
+  marker: {
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: tokens.size.control,

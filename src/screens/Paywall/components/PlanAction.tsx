@@ -10,23 +10,26 @@ import { styles } from './PlanAction.styles';
 interface PlanActionProps {
   readonly tier: PaidTier;
   readonly currentTier: Tier;
+  /** True if `tier` starts at the next renewal. Google Play refuses to schedule it twice. */
+  readonly isScheduled: boolean;
   readonly isHighlighted: boolean;
   readonly isBusy: boolean;
   readonly isDisabled: boolean;
   onPress(): void;
 }
 
-/** The button that buys `tier`, or the marker of the current plan. */
+/** The button that buys `tier`, or the marker of the current or next plan. */
 export function PlanAction({
   tier,
   currentTier,
+  isScheduled,
   isHighlighted,
   ...buttonProps
 }: PlanActionProps): ReactElement {
   const { t } = useTranslation();
   if (tier === currentTier) {
     return (
-      <View style={styles.currentPlan}>
+      <View style={styles.marker}>
         <Badge label={t('paywall.currentPlan')} tone="success" icon="check" />
       </View>
     );
@@ -40,13 +43,23 @@ export function PlanAction({
           {t(isDowngrade ? 'paywall.downgradeNote' : 'paywall.upgradeNote')}
         </AppText>
       )}
-      <Button
-        {...buttonProps}
-        label={t(isDowngrade ? 'paywall.downgrade' : 'paywall.buy', {
-          tier: t(`common.tiers.${tier}`),
-        })}
-        variant={isHighlighted ? 'primary' : 'tonal'}
-      />
+      {isScheduled ? (
+        <View style={styles.marker}>
+          <Badge
+            label={t('paywall.nextPlan')}
+            tone="accent"
+            icon="timer-sand"
+          />
+        </View>
+      ) : (
+        <Button
+          {...buttonProps}
+          label={t(isDowngrade ? 'paywall.downgrade' : 'paywall.buy', {
+            tier: t(`common.tiers.${tier}`),
+          })}
+          variant={isHighlighted ? 'primary' : 'tonal'}
+        />
+      )}
     </>
   );
 }

@@ -20,6 +20,7 @@ interface PlanListProps {
   /** The locked feature that opened the Paywall. Its tier is highlighted. */
   readonly feature: Feature | undefined;
   readonly currentTier: Tier;
+  readonly scheduledTier: PaidTier | null;
   readonly productQuery: ProductQuery;
   readonly activeCall: BillingCall | null;
   onBuy(tier: PaidTier): void;
@@ -28,6 +29,7 @@ interface PlanListProps {
 export function PlanList({
   feature,
   currentTier,
+  scheduledTier,
   productQuery: { status, products },
   activeCall,
   onBuy,
@@ -63,6 +65,7 @@ export function PlanList({
             <PlanAction
               tier={tier}
               currentTier={currentTier}
+              isScheduled={tier === scheduledTier}
               isHighlighted={isHighlighted}
               isBusy={activeCall === tier}
               isDisabled={price === undefined || isOtherCallActive}

@@ -44,6 +44,15 @@ export function useSubscription(): Subscription {
     if (status.kind === 'unverified') {
       return t('settings.subscription.status.unverified');
     }
+    if (status.kind === 'changing') {
+      const tier = t(`common.tiers.${status.nextTier}`);
+      return status.periodEnd === null
+        ? t('settings.subscription.status.changing.undated', { tier })
+        : t('settings.subscription.status.changing.dated', {
+            tier,
+            date: formatFullDate(status.periodEnd),
+          });
+    }
     const key = `settings.subscription.status.${status.kind}` as const;
     return status.periodEnd === null
       ? t(`${key}.undated`)
