@@ -1,6 +1,5 @@
 import { FREE_ENTITLEMENT, type Entitlement } from '../../engine/entitlement';
-import { PAID_TIERS, type PaidTier } from '../../engine/tiers';
-import { compareTiers } from '../../engine/tiers';
+import { PAID_TIERS, compareTiers, type PaidTier } from '../../engine/tiers';
 import type {
   Billing,
   BillingErrorCode,
@@ -8,10 +7,10 @@ import type {
   PurchaseResult,
 } from '../../services/Billing';
 import { BillingError, PRODUCT_IDS } from '../../services/Billing';
-import type { Spec, StoreKitTransaction } from '../specs/NativeStoreKitIOS';
-import { toUnsubscribe } from '../toUnsubscribe';
-import { findHighestEntitlement } from './findHighestEntitlement';
+import type { Unsubscribe } from '../../services/Subscribable';
 import { readNativeFailure } from '../nativeFailure';
+import type { Spec, StoreKitTransaction } from '../specs/NativeStoreKitIOS';
+import { findHighestEntitlement } from './findHighestEntitlement';
 
 /** Every other StoreKit error is worth a retry. */
 const PERMANENT_ERROR_CODES: Readonly<
@@ -23,6 +22,8 @@ const PERMANENT_ERROR_CODES: Readonly<
 };
 
 export function createAppStoreBilling(nativeModule: Spec): Billing {
+  const listeners = new Set<() => void>();
+
   async function getProducts(): Promise<readonly Product[]> {
     const products = await nativeModule.getProducts(Object.values(PRODUCT_IDS));
     return PAID_TIERS.map(tier => {
@@ -59,7 +60,8 @@ export function createAppStoreBilling(nativeModule: Spec): Billing {
     // Offline, StoreKit omits a subscription whose renewal it has not received. This request
     // then rejects, which keeps the cached entitlement.
     await getProducts();
-    return FREE_ENTITLEMENT;
+    // StoreKit also lists nothing for a moment at each renewal, so read again after the request.
+    return (await findActiveEntitlement()) ?? FREE_ENTITLEMENT;
   }
 
   async function purchaseTier(tier: PaidTier): Promise<PurchaseResult> {
@@ -104,15 +106,33 @@ export function createAppStoreBilling(nativeModule: Spec): Billing {
     return findActiveEntitlement();
   }
 
+  function notifyListeners(): void {
+    listeners.forEach(listener => listener());
+  }
+
+  async function openSubscriptionManagement(): Promise<void> {
+    await nativeModule.showManageSubscriptions();
+    // A downgrade or cancellation creates no transaction, and does not always emit a status.
+    notifyListeners();
+  }
+
+  function subscribe(listener: () => void): Unsubscribe {
+    listeners.add(listener);
+    return () => {
+      listeners.delete(listener);
+    };
+  }
+
+  nativeModule.onSubscriptionChange(notifyListeners);
+
   return {
     getProducts: () => getProducts().catch(throwBillingError),
     purchase: (tier: PaidTier) => purchaseTier(tier).catch(throwBillingError),
     restore: () => restorePurchases().catch(throwBillingError),
     getEntitlement: () => getEntitlement().catch(throwBillingError),
     openSubscriptionManagement: () =>
-      nativeModule.showManageSubscriptions().catch(throwBillingError),
-    subscribe: (listener: () => void) =>
-      toUnsubscribe(nativeModule.onSubscriptionChange(listener)),
+      openSubscriptionManagement().catch(throwBillingError),
+    subscribe,
   };
 }
 

@@ -132,6 +132,13 @@ describe('getEntitlement', () => {
     expect(await billing.getEntitlement()).toMatchObject({ tier: 'pro' });
   });
 
+  it('returns a subscription that StoreKit omits for a moment at renewal', async () => {
+    storeKit.entitlements = [createEntitlement('pro')];
+    jest.spyOn(storeKit, 'getCurrentEntitlements').mockResolvedValueOnce([]);
+
+    expect(await billing.getEntitlement()).toMatchObject({ tier: 'pro' });
+  });
+
   it('rejects instead of returning the free tier while offline', async () => {
     storeKit.failures.getProducts = 'networkError';
 
@@ -187,6 +194,15 @@ it('opens the subscription management sheet', async () => {
   await billing.openSubscriptionManagement();
 
   expect(storeKit.calls).toEqual(['showManageSubscriptions']);
+});
+
+it('notifies a listener when the management sheet closes', async () => {
+  const listener = jest.fn();
+  billing.subscribe(listener);
+
+  await billing.openSubscriptionManagement();
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 it('notifies a listener until it unsubscribes', () => {
