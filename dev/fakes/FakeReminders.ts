@@ -6,6 +6,7 @@ import {
 } from '../../src/engine/reminder';
 import type { Clock } from '../../src/services/Clock';
 import type {
+  DeliveredReminder,
   ExactAlarmPermission,
   NotificationPermission,
   Reminders,
@@ -22,6 +23,7 @@ interface RemindersState {
   failingMethods: readonly (keyof Reminders)[];
   /** Sorted by `fireAt`. */
   pending: readonly ScheduledReminder[];
+  /** The notification tray, oldest first. */
   delivered: readonly ScheduledReminder[];
 }
 
@@ -79,6 +81,20 @@ export class FakeReminders
   async listPending(): Promise<readonly ScheduledReminder[]> {
     this.beginCall('listPending');
     return this.state.pending;
+  }
+
+  async listDelivered(): Promise<readonly DeliveredReminder[]> {
+    this.beginCall('listDelivered');
+    return this.state.delivered;
+  }
+
+  async removeDelivered(notificationIds: readonly string[]): Promise<void> {
+    this.beginCall('removeDelivered', notificationIds);
+    this.setState({
+      delivered: this.state.delivered.filter(
+        reminder => !notificationIds.includes(reminder.notificationId),
+      ),
+    });
   }
 
   async getPermission(): Promise<NotificationPermission> {

@@ -24,6 +24,9 @@ export function createLocalReminders(nativeModule: Spec): Reminders {
         getReminderKey(itemId, 'end'),
       ]),
     listPending: () => nativeModule.listPending(),
+    listDelivered: () => nativeModule.listDelivered(),
+    removeDelivered: notificationIds =>
+      nativeModule.removeDelivered(notificationIds),
     getPermission: () => nativeModule.getPermission(),
     requestPermission: () => nativeModule.requestPermission(),
     getExactAlarmPermission: () => nativeModule.getExactAlarmPermission(),

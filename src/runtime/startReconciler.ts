@@ -13,6 +13,7 @@ import { drainWatchInbox } from './drainWatchInbox';
 import { getNextReconcileTime } from './getNextReconcileTime';
 import { reconcileReminders } from './reconcileReminders';
 import { reconcileSnapshot } from './reconcileSnapshot';
+import { removeStaleDeliveredReminders } from './removeStaleDeliveredReminders';
 
 const RETRY_DELAY_MS = MS_PER_MINUTE;
 
@@ -45,6 +46,15 @@ export function startReconciler(
       hasFailedStep = true;
       return null;
     }
+  }
+
+  /** Sequential, because a pending reminder can be delivered just before it is cancelled. */
+  async function runReminderSteps(state: RootState): Promise<void> {
+    await runStep('reminders', reconcileReminders(services, state));
+    await runStep(
+      'delivered reminders',
+      removeStaleDeliveredReminders(reminders, state),
+    );
   }
 
   /** Not awaited, because the prompt stays open until the user answers it. */
@@ -92,7 +102,7 @@ export function startReconciler(
     const state = store.getState();
     reconciledData = selectData(state);
     await Promise.all([
-      runStep('reminders', reconcileReminders(services, state)),
+      runReminderSteps(state),
       runStep(
         'watch snapshot',
         reconcileSnapshot(watch, state, receipts ?? []),

@@ -14,6 +14,11 @@ export interface ScheduledReminder extends Reminder {
   readonly notificationId: string;
 }
 
+export interface DeliveredReminder extends Pick<Reminder, 'itemId' | 'fireAt'> {
+  /** For `removeDelivered`. Can differ from the id that `schedule` returned. */
+  readonly notificationId: string;
+}
+
 export interface Reminders {
   /** Replaces any pending reminder of the same item and kind. Returns the notification id. */
   schedule(
@@ -26,6 +31,10 @@ export interface Reminders {
   cancelAllForItem(itemId: string): Promise<void>;
   /** Includes reminders that are due but not yet delivered. */
   listPending(): Promise<readonly ScheduledReminder[]>;
+  /** The reminders that are still in the notification tray. */
+  listDelivered(): Promise<readonly DeliveredReminder[]>;
+  /** Leaves pending reminders untouched. */
+  removeDelivered(notificationIds: readonly string[]): Promise<void>;
   /** Never prompts. */
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<'granted' | 'denied'>;

@@ -5,6 +5,7 @@ import {
   SECONDS_PER_DAY,
   SECONDS_PER_HOUR,
 } from '../../src/engine/timeUnits';
+import { deleteAllData } from '../../src/store/commands/dataCommands';
 import { deleteItem, editItem } from '../../src/store/commands/itemCommands';
 import { updateSettings } from '../../src/store/commands/settingsCommands';
 import { deferCall } from '../support/deferCall';
@@ -158,6 +159,47 @@ describe('calls to the system', () => {
     reminders.setState({ failingMethods: [] });
     await app.runtime.reconcile();
     expect(app.getReminderTimes()).toEqual([HALF_TIME, END_TIME]);
+  });
+});
+
+describe('delivered reminders', () => {
+  let itemId: string;
+
+  beforeEach(async () => {
+    itemId = await app.addCoolingItem();
+    await app.addCoolingItem({
+      name: 'Coffee',
+      cooldownSeconds: SECONDS_PER_HOUR,
+    });
+    await app.advanceTime(7 * MS_PER_DAY);
+  });
+
+  test('stay until the item changes', async () => {
+    await app.restart();
+    expect(reminders.getDelivered()).toHaveLength(3);
+  });
+
+  test.each([
+    ['deleted', () => app.runCommand(deleteItem(itemId))],
+    ['used again', () => app.logUse(itemId)],
+  ])('are removed when their item is %s', async (_change, changeItem) => {
+    await changeItem();
+    expect(reminders.getDelivered()).toMatchObject([
+      { title: '🍜 Coffee: you waited it out' },
+    ]);
+  });
+
+  test('are removed by Delete all data', async () => {
+    await app.runCommand(deleteAllData());
+    expect(reminders.getDelivered()).toEqual([]);
+  });
+
+  test('are removed at the next launch after a failed removal', async () => {
+    reminders.setState({ failingMethods: ['removeDelivered'] });
+    await app.runCommand(deleteAllData());
+    reminders.setState({ failingMethods: [] });
+    await app.restart();
+    expect(reminders.getDelivered()).toEqual([]);
   });
 });
 

@@ -11,6 +11,12 @@ type PendingReminder = {
   isSilent: boolean;
 };
 
+type DeliveredReminder = {
+  notificationId: string;
+  itemId: string;
+  fireAt: number;
+};
+
 export interface Spec extends TurboModule {
   /** Replaces a pending reminder with the same `notificationId`. `fireAt` is epoch milliseconds. */
   schedule(
@@ -25,6 +31,9 @@ export interface Spec extends TurboModule {
   cancel(notificationIds: ReadonlyArray<string>): Promise<void>;
   /** Returns each field exactly as it was passed to `schedule`. */
   listPending(): Promise<PendingReminder[]>;
+  listDelivered(): Promise<DeliveredReminder[]>;
+  /** `notificationIds` come from `listDelivered`. */
+  removeDelivered(notificationIds: ReadonlyArray<string>): Promise<void>;
   getPermission(): Promise<'notAsked' | 'granted' | 'denied'>;
   requestPermission(): Promise<'granted' | 'denied'>;
   getExactAlarmPermission(): Promise<'notApplicable' | 'granted' | 'denied'>;

@@ -48,6 +48,16 @@ it('keeps an item deleted when an offline device uses it later', async () => {
   }
 });
 
+it('removes the delivered reminders of an item that another device deleted', async () => {
+  const { first, second, itemId } = await startSyncedPair();
+  await second.logUse(itemId);
+  await second.advanceTime(4 * MS_PER_DAY);
+  expect(second.services.reminders.getDelivered()).toHaveLength(1);
+  await first.runCommand(deleteItem(itemId));
+  await syncInOrder(first, second);
+  expect(second.services.reminders.getDelivered()).toEqual([]);
+});
+
 it('receives a use that is pushed after a later sync', async () => {
   const { first, second, itemId } = await startSyncedPair();
   const logId = await second.logUse(itemId);
