@@ -2,6 +2,7 @@ import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/
 import type { Root } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
+import { ROOT_KEY, ROOT_MIRROR_KEY } from '../../src/database/keys';
 import { createRuntime } from '../../src/runtime/createRuntime';
 import { activateOnSpace } from './activateOnSpace';
 import { applyInitialState, installSample } from './applyInitialState';
@@ -67,6 +68,10 @@ export async function launchDevice(
   await applyInitialState(deviceId, services, parameters);
   if (parameters.unreadable) {
     services.storage.failReads(1);
+  }
+  if (parameters.corrupt) {
+    services.storage.setString(ROOT_KEY, '{');
+    services.storage.setString(ROOT_MIRROR_KEY, '{');
   }
   followBrowserSettings(services);
   followFontScale(services);

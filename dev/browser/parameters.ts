@@ -12,6 +12,7 @@ const parametersSchema = v.object({
   rtl: flagSchema,
   frozen: flagSchema,
   unreadable: flagSchema,
+  corrupt: flagSchema,
   secondPhone: flagSchema,
   tier: v.optional(v.picklist(TIERS)),
   sample: v.optional(v.picklist(SAMPLE_NAMES)),

@@ -6,6 +6,14 @@ export class StorageWriteError extends Error {
   }
 }
 
+/** Storage answered every read, but neither the root nor its mirror is valid. */
+export class CorruptRootError extends Error {
+  constructor(chunkCount: number) {
+    super(`Storage holds ${chunkCount} chunks but no valid root or mirror`);
+    this.name = 'CorruptRootError';
+  }
+}
+
 export class NewerFormatError extends Error {
   constructor(storedVersion: number, supportedVersion: number) {
     super(

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
+import { CorruptRootError } from './errors';
 import { ROOT_KEY, ROOT_MIRROR_KEY } from './keys';
 import { migrateRoot, type MigrationContext } from './migrations';
 import { rootSchema, type Root } from './rootSchema';
@@ -24,22 +25,33 @@ function parseRoot(
   return root.success ? root.output : null;
 }
 
+export function createEmptyRoot(context: MigrationContext): Root {
+  return v.parse(rootSchema, migrateRoot({ formatVersion: 0 }, context));
+}
+
+/** Returns null if the root and its mirror are both missing or corrupt. */
+export function findValidRoot(
+  storage: KeyValueStorage,
+  context: MigrationContext,
+): Root | null {
+  return (
+    parseRoot(storage.getString(ROOT_KEY), context) ??
+    parseRoot(storage.getString(ROOT_MIRROR_KEY), context)
+  );
+}
+
 /** Returns the root in the current format. Throws rather than mistake stored records for none. */
 export function readRoot(
   storage: KeyValueStorage,
   chunkCount: number,
   context: MigrationContext,
 ): Root {
-  const root =
-    parseRoot(storage.getString(ROOT_KEY), context) ??
-    parseRoot(storage.getString(ROOT_MIRROR_KEY), context);
+  const root = findValidRoot(storage, context);
   if (root !== null) {
     return root;
   }
   if (chunkCount > 0) {
-    throw new Error(
-      `Storage holds ${chunkCount} chunks but no readable root or mirror`,
-    );
+    throw new CorruptRootError(chunkCount);
   }
-  return v.parse(rootSchema, migrateRoot({ formatVersion: 0 }, context));
+  return createEmptyRoot(context);
 }

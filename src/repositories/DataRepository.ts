@@ -5,7 +5,8 @@ import {
   ROOT_MIRROR_KEY,
 } from '../database/keys';
 import { FORMAT_VERSION, type MigrationContext } from '../database/migrations';
-import { readRoot } from '../database/readRoot';
+import { findValidRoot, readRoot } from '../database/readRoot';
+import { rebuildRoot } from '../database/rebuildRoot';
 import type { DeviceState, Root } from '../database/rootSchema';
 import { writeVerified } from '../database/writeVerified';
 import type { Ledger } from '../engine/records';
@@ -52,7 +53,7 @@ export class DataRepository {
     this.services = services;
   }
 
-  /** Rejects without writing if the store is unreadable or has a newer format. */
+  /** Rejects without writing if the store is unreadable, is corrupt or has a newer format. */
   async loadData(context: MigrationContext): Promise<AppData> {
     const { storage, logError } = this.services;
     const chunkKeys = (await storage.listKeys()).filter(isChunkKey);
@@ -70,6 +71,16 @@ export class DataRepository {
       logError('Writing the root at launch failed', error);
     }
     return data;
+  }
+
+  /** Makes `loadData` succeed after a `CorruptRootError`. Never replaces a valid root. */
+  async recoverRoot(context: MigrationContext): Promise<void> {
+    const { storage } = this.services;
+    const chunkKeys = (await storage.listKeys()).filter(isChunkKey);
+    if (findValidRoot(storage, context) === null) {
+      const root = rebuildRoot(storage, chunkKeys, context);
+      writeVerified(storage, ROOT_KEY, JSON.stringify(root));
+    }
   }
 
   /** Stores all of `data`, or throws `StorageWriteError`. */

@@ -6,8 +6,9 @@ import { MS_PER_DAY } from '../../src/engine/timeUnits';
 import {
   deleteAllData,
   dismissCorruptionNotice,
+  recoverStorage,
 } from '../../src/store/commands/dataCommands';
-import { deleteItem } from '../../src/store/commands/itemCommands';
+import { deleteItem, editItem } from '../../src/store/commands/itemCommands';
 import { logUse } from '../../src/store/commands/logCommands';
 import { relabelCurrency } from '../../src/store/commands/settingsCommands';
 import {
@@ -16,6 +17,7 @@ import {
   selectStorageStatus,
 } from '../../src/store/selectors/dataSelectors';
 import { selectItemCount } from '../../src/store/selectors/itemSelectors';
+import { restoreBackupText, saveBackupText } from '../support/sync/backupFiles';
 import { startTestApp, type TestApp } from '../support/TestApp';
 
 let app: TestApp;
@@ -113,7 +115,7 @@ describe.each([
   },
   {
     cause: 'a corrupt root and mirror',
-    status: 'unreadable',
+    status: 'corrupt',
     injectFault: () => [ROOT_KEY, ROOT_MIRROR_KEY].map(truncateValue),
   },
   {
@@ -153,6 +155,61 @@ test.each([ROOT_KEY, ROOT_MIRROR_KEY])(
     expect(selectData(app.getState())).toEqual(expected);
   },
 );
+
+describe('recovery from a corrupt root and mirror', () => {
+  async function corruptAndRecover() {
+    [ROOT_KEY, ROOT_MIRROR_KEY].forEach(truncateValue);
+    await app.restart();
+    await app.runCommand(recoverStorage());
+    await app.runtime.start();
+  }
+
+  test('keeps the items and their terms, without their uses', async () => {
+    await corruptAndRecover();
+    expect(app.getItemState(takeoutId)).toMatchObject({
+      item: { name: 'Takeout' },
+      costPerUse: 2500,
+      uses: [],
+    });
+  });
+
+  test('keeps a deleted item deleted', async () => {
+    await app.runCommand(deleteItem(takeoutId));
+    await corruptAndRecover();
+    expect(selectItemCount(app.getState())).toBe(1);
+  });
+
+  test('takes the newest head where a failed cleanup left two', async () => {
+    // A rename writes the head, the root and then the mirror.
+    storage.failWrite(3);
+    await app.runCommand(editItem(takeoutId, { name: 'Noodles' }));
+    await corruptAndRecover();
+    expect(app.getItemState(takeoutId).item.name).toBe('Noodles');
+  });
+
+  test('keeps the pages of logs through later saves', async () => {
+    const key = findKey('birthday');
+    await corruptAndRecover();
+    await app.addCoolingItem();
+    expect(storage.entries.get(key)).toContain('birthday');
+  });
+
+  test('lets a backup bring the uses back', async () => {
+    const backupText = await saveBackupText(app);
+    await corruptAndRecover();
+    await restoreBackupText(app, backupText);
+    expect(app.getItemState(takeoutId).uses).toMatchObject([
+      { note: 'birthday' },
+    ]);
+  });
+
+  test('writes nothing if either has become readable', async () => {
+    truncateValue(ROOT_KEY);
+    const entries = new Map(storage.entries);
+    await app.runCommand(recoverStorage());
+    expect(storage.entries).toEqual(entries);
+  });
+});
 
 test('a truncated item leaves the other items intact', async () => {
   truncateValue(findKey('Takeout'));

@@ -1,20 +1,20 @@
-import { useTransition, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
+import { NoticeProvider } from '../../components/notice/NoticeProvider';
+import { SheetQueue } from '../../components/sheet/SheetQueue';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useRuntime } from '../../hooks/useRuntime';
 import { selectStorageStatus } from '../../store/selectors/dataSelectors';
+import { CorruptStorageScreen } from './CorruptStorageScreen';
 import { FailureScreen } from './FailureScreen';
 import { useStyles } from './FailureScreen.styles';
+import { RetryButton } from './RetryButton';
 
 /** Renders `children` only once storage has opened. */
 export function StorageGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const runtime = useRuntime();
   const status = useAppSelector(selectStorageStatus);
-  const [isRetrying, startRetry] = useTransition();
 
   switch (status) {
     case 'ready':
@@ -29,6 +29,14 @@ export function StorageGate({ children }: PropsWithChildren): ReactNode {
           message={t('failure.newerVersion.message')}
         />
       );
+    case 'corrupt':
+      return (
+        <NoticeProvider>
+          <SheetQueue>
+            <CorruptStorageScreen />
+          </SheetQueue>
+        </NoticeProvider>
+      );
     case 'unreadable':
       return (
         <FailureScreen
@@ -36,11 +44,7 @@ export function StorageGate({ children }: PropsWithChildren): ReactNode {
           title={t('failure.unreadable.title')}
           message={t('failure.unreadable.message')}
         >
-          <Button
-            label={t('common.tryAgain')}
-            isBusy={isRetrying}
-            onPress={() => startRetry(runtime.start)}
-          />
+          <RetryButton />
         </FailureScreen>
       );
   }

@@ -1,12 +1,23 @@
-import { NewerFormatError } from '../../database/errors';
+import { CorruptRootError, NewerFormatError } from '../../database/errors';
 import { applyItemDeletion } from '../../engine/itemChanges';
 import { mergeRecordSet } from '../../engine/mergeRecordSet';
 import type { RecordSet, Timestamp } from '../../engine/records';
 import { applyRestore } from '../../engine/restore';
 import type { AppData } from '../../repositories/DataRepository';
-import { dataStored, loadFailed } from '../slices/dataSlice';
+import {
+  dataStored,
+  loadFailed,
+  type StorageFailure,
+} from '../slices/dataSlice';
 import type { Command } from '../types';
 import { commitData, commitDeviceState } from './commit';
+
+function toStorageFailure(error: unknown): StorageFailure {
+  if (error instanceof CorruptRootError) {
+    return 'corrupt';
+  }
+  return error instanceof NewerFormatError ? 'newerFormat' : 'unreadable';
+}
 
 export function loadData(): Command<Promise<void>> {
   return async (dispatch, _getState, { services, repository }) => {
@@ -17,13 +28,17 @@ export function loadData(): Command<Promise<void>> {
       dispatch(dataStored({ data, now: services.clock.now() }));
     } catch (error) {
       services.logError('Loading stored data failed', error);
-      dispatch(
-        loadFailed(
-          error instanceof NewerFormatError ? 'newerFormat' : 'unreadable',
-        ),
-      );
+      dispatch(loadFailed(toStorageFailure(error)));
     }
   };
+}
+
+/** Lets the next `loadData` open corrupt storage, with its items but no logs or settings. */
+export function recoverStorage(): Command<Promise<void>> {
+  return (_dispatch, _getState, { services, repository }) =>
+    repository.recoverRoot({
+      deviceCurrency: services.systemPreferences.getPreferences().currency,
+    });
 }
 
 export function dismissCorruptionNotice(): Command {

@@ -2,7 +2,7 @@ import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import type { Timestamp } from '../../engine/records';
 import type { AppData } from '../../repositories/DataRepository';
 
-export type StorageFailure = 'unreadable' | 'newerFormat';
+export type StorageFailure = 'unreadable' | 'corrupt' | 'newerFormat';
 
 export type DataState =
   | { readonly status: 'loading' | StorageFailure; readonly value: null }

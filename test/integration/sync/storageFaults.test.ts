@@ -1,4 +1,10 @@
-import { startSyncedPair, syncInOrder } from '../../support/sync/syncedApps';
+import { ROOT_KEY, ROOT_MIRROR_KEY } from '../../../src/database/keys';
+import { recoverStorage } from '../../../src/store/commands/dataCommands';
+import {
+  startSyncedPair,
+  syncInOrder,
+  turnOnSync,
+} from '../../support/sync/syncedApps';
 
 it('does not contact the cloud while storage is unreadable', async () => {
   const { first } = await startSyncedPair();
@@ -17,5 +23,17 @@ it('pulls back the logs of a corrupt stored page', async () => {
   const [key, value] = [...entries].find(([, json]) => json.includes(logId))!;
   entries.set(key, value.slice(0, 10));
   await first.restart();
+  expect(first.getItemState(itemId).uses).toMatchObject([{ id: logId }]);
+});
+
+it('pulls back the logs after recovery from a corrupt root and mirror', async () => {
+  const { first, itemId } = await startSyncedPair();
+  const logId = await first.logUse(itemId);
+  await syncInOrder(first);
+  first.services.storage.entries.set(ROOT_KEY, '{').set(ROOT_MIRROR_KEY, '{');
+  await first.restart();
+  await first.runCommand(recoverStorage());
+  await first.runtime.start();
+  await turnOnSync(first);
   expect(first.getItemState(itemId).uses).toMatchObject([{ id: logId }]);
 });
