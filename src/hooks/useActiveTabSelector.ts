@@ -1,27 +1,37 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
 import type { RootState } from '../store/types';
 import { useRuntime } from './useRuntime';
 
-function skipSubscription(): () => void {
-  return () => {};
-}
-
 /**
- * `useAppSelector` for a tab's screen. It unsubscribes while another tab is selected, so that
- * a hidden tab adds no work to a command. `selector` must be memoised.
+ * `useAppSelector` for a tab's screen. It ignores the store while another tab is selected, so
+ * that a hidden tab adds no work to a command. `selector` must be memoised.
  */
 export function useActiveTabSelector<Value>(
   selector: (state: RootState) => Value,
 ): Value {
   const { store } = useRuntime();
+  const navigation = useNavigation();
   const { key } = useRoute();
-  // Unlike `useIsFocused`, this stays true while the tab is visible behind a sheet.
-  const isActive = useNavigationState(
-    ({ routes, index }) => routes[index]?.key === key,
+
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      // Unlike `isFocused`, this holds while the tab is visible behind a sheet.
+      function notifyIfSelected(): void {
+        const tabs = navigation.getState();
+        if (tabs?.routes[tabs.index]?.key === key) {
+          onChange();
+        }
+      }
+      const unsubscribeFromStore = store.subscribe(notifyIfSelected);
+      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromFocus();
+      };
+    },
+    [key, navigation, store],
   );
-  return useSyncExternalStore(
-    isActive ? store.subscribe : skipSubscription,
-    () => selector(store.getState()),
-  );
+
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }

@@ -9,9 +9,9 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLayout } from '../../hooks/useLayout';
 import { createAppSelector } from '../../store/selectors/createAppSelector';
 import {
+  selectCurrency,
   selectHasCorruptionNotice,
   selectHeldUses,
-  selectSettings,
 } from '../../store/selectors/dataSelectors';
 import { selectCurrentMonth } from '../../store/selectors/environmentSelectors';
 import { selectSections } from '../../store/selectors/itemSelectors';
@@ -40,7 +40,7 @@ const selectHome = createAppSelector(
     selectSections,
     selectCurrentMonth,
     selectCurrentMonthSummary,
-    selectSettings,
+    selectCurrency,
     selectHasCorruptionNotice,
     selectHeldUses,
   ],
@@ -48,7 +48,7 @@ const selectHome = createAppSelector(
     sections,
     month,
     summary,
-    { currency },
+    currency,
     hasCorruptionNotice,
     [heldUse],
   ): Home => ({

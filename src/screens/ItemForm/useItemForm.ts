@@ -10,7 +10,7 @@ import { useLastDefined } from '../../hooks/useLastDefined';
 import { useNotice } from '../../hooks/useNotice';
 import type { RootNavigation } from '../../navigation/types';
 import { deleteItem, editItem } from '../../store/commands/itemCommands';
-import { selectSettings } from '../../store/selectors/dataSelectors';
+import { selectCurrency } from '../../store/selectors/dataSelectors';
 import { selectItemState } from '../../store/selectors/itemSelectors';
 import { useItemFields, type ItemFields } from './useItemFields';
 
@@ -37,7 +37,7 @@ export function useItemForm(itemId: string | undefined): ItemForm {
   // A second tap can arrive before the render that updates `status`.
   const isStoredRef = useRef(false);
 
-  const settings = useAppSelector(selectSettings);
+  const defaultCurrency = useAppSelector(selectCurrency);
   const itemState = useAppSelector(state =>
     itemId === undefined ? undefined : selectItemState(state, itemId),
   );
@@ -45,7 +45,7 @@ export function useItemForm(itemId: string | undefined): ItemForm {
   const lastItemState = useLastDefined(itemState);
   const fields = useItemFields(
     lastItemState,
-    itemState?.item.currency ?? settings.currency,
+    itemState?.item.currency ?? defaultCurrency,
   );
 
   // Navigates after the render in which `hasUnsavedChanges` has released the discard guard.

@@ -13,9 +13,6 @@ import { TemplateRow } from './components/TemplateRow';
 import { styles } from './TemplatesScreen.styles';
 import { useTemplates, type TemplateSection } from './useTemplates';
 
-/** Mounts all seven sections, so that keyboard focus always has a next row to move to. */
-const DRAW_DISTANCE = 20_000;
-
 export function TemplatesScreen(): ReactElement {
   const { t } = useTranslation();
   const { isWide, isLargeText } = useLayout();
@@ -38,7 +35,6 @@ export function TemplatesScreen(): ReactElement {
       <FlashList
         ref={listRef}
         data={sections}
-        drawDistance={DRAW_DISTANCE}
         numColumns={isWide && !isLargeText ? 2 : 1}
         keyExtractor={section => section.category}
         contentContainerStyle={styles.list}

@@ -1,13 +1,14 @@
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useStore } from 'react-redux';
 import { SELECTABLE_CATEGORIES, type Category } from '../../engine/records';
 import { getTemplates, type Template } from '../../engine/templates/templates';
 import { FREE_ITEM_LIMIT } from '../../engine/tiers';
+import { useActiveTabSelector } from '../../hooks/useActiveTabSelector';
 import { useAddItem } from '../../hooks/useAddItem';
-import { useAppSelector } from '../../hooks/useAppSelector';
 import { useHasFeature } from '../../hooks/useHasFeature';
-import { selectSettings } from '../../store/selectors/dataSelectors';
+import { createAppSelector } from '../../store/selectors/createAppSelector';
+import { selectCurrency } from '../../store/selectors/dataSelectors';
 import {
   selectItemCount,
   selectItemStates,
@@ -30,38 +31,44 @@ interface TemplatesModel {
   addTemplate(template: Template): void;
 }
 
-function selectAddedTemplateIds(state: RootState): (string | null)[] {
-  return selectItemStates(state).map(({ item }) => item.templateId);
-}
+const selectAddedTemplateIds = createAppSelector(
+  [selectItemStates],
+  itemStates => itemStates.flatMap(({ item }) => item.templateId ?? []),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+/** Separate from `selectTemplateSections`, so that a template keeps its identity when another is added. */
+const selectCatalog = createAppSelector([selectCurrency], currency =>
+  SELECTABLE_CATEGORIES.map(category => ({
+    category,
+    templates: getTemplates(category, currency),
+  })),
+);
+
+const selectTemplateSections = createAppSelector(
+  [selectCatalog, selectAddedTemplateIds],
+  (catalog, addedIds): TemplateSection[] =>
+    catalog.map(({ category, templates }) => ({
+      category,
+      rows: templates.map(template => ({
+        template,
+        isAdded: addedIds.includes(template.id),
+      })),
+    })),
+);
 
 export function useTemplates(): TemplatesModel {
   const { t } = useTranslation();
   const store = useStore<RootState>();
   const tryAddItem = useAddItem();
-  const { currency } = useAppSelector(selectSettings);
-  const itemCount = useAppSelector(selectItemCount);
+  const sections = useActiveTabSelector(selectTemplateSections);
+  const currency = useActiveTabSelector(selectCurrency);
+  const itemCount = useActiveTabSelector(selectItemCount);
   const isUnlimited = useHasFeature('unlimitedItems');
-  const addedIds = useAppSelector(selectAddedTemplateIds, shallowEqual);
-  const sections = useMemo(
-    () =>
-      SELECTABLE_CATEGORIES.map(category => ({
-        category,
-        rows: getTemplates(category, currency).map(template => ({
-          template,
-          isAdded: addedIds.includes(template.id),
-        })),
-      })),
-    [currency, addedIds],
-  );
   const limitKey = itemCount > FREE_ITEM_LIMIT ? 'overFreeLimit' : 'freeItems';
 
-  return {
-    sections,
-    currency,
-    limitLabel: isUnlimited
-      ? null
-      : t(`templates.${limitKey}`, { itemCount, limit: FREE_ITEM_LIMIT }),
-    addTemplate({ id, suggestedCost, ...fields }: Template): void {
+  const addTemplate = useCallback(
+    ({ id, suggestedCost, ...fields }: Template) => {
       // A second tap can arrive before the render that disables the button.
       if (selectAddedTemplateIds(store.getState()).includes(id)) {
         return;
@@ -69,5 +76,15 @@ export function useTemplates(): TemplatesModel {
       const name = t(`templates.names.${id}`);
       tryAddItem({ ...fields, name, costPerUse: suggestedCost }, id);
     },
+    [store, t, tryAddItem],
+  );
+
+  return {
+    sections,
+    currency,
+    limitLabel: isUnlimited
+      ? null
+      : t(`templates.${limitKey}`, { itemCount, limit: FREE_ITEM_LIMIT }),
+    addTemplate,
   };
 }

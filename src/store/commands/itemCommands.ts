@@ -4,7 +4,7 @@ import {
   createItemLedger,
 } from '../../engine/itemChanges';
 import type { ItemInput } from '../../engine/records';
-import { selectSettings } from '../selectors/dataSelectors';
+import { selectCurrency } from '../selectors/dataSelectors';
 import { selectCanAddItem } from '../selectors/tierSelectors';
 import type { Command } from '../types';
 import { commitData, commitLedger } from './commit';
@@ -21,7 +21,7 @@ export function addItem(
     if (!selectCanAddItem(getState())) {
       return { status: 'limitReached' };
     }
-    const { currency } = selectSettings(getState());
+    const currency = selectCurrency(getState());
     const ledger = createItemLedger(
       { ...input, currency, templateId },
       services.clock.now(),

@@ -39,6 +39,10 @@ export function selectSettings(state: RootState): Settings {
   return selectDeviceState(state).settings;
 }
 
+export function selectCurrency(state: RootState): string {
+  return selectSettings(state).currency;
+}
+
 export function selectHeldUses(state: RootState): readonly WatchTap[] {
   return selectDeviceState(state).heldUses;
 }

@@ -6,7 +6,7 @@ import type { PeriodSummary } from '../../engine/summary';
 import { putCurrencyFirst } from '../../engine/totals';
 import type { RootState } from '../types';
 import { createAppSelector } from './createAppSelector';
-import { selectSettings } from './dataSelectors';
+import { selectCurrency } from './dataSelectors';
 import { selectCurrentMonth, selectZone } from './environmentSelectors';
 import { selectItemStates } from './itemSelectors';
 import {
@@ -42,8 +42,8 @@ const selectTrendEndMonth = createAppSelector(
 );
 
 const selectTrends = createAppSelector(
-  [selectItemStates, selectTrendEndMonth, selectZone, selectSettings],
-  (states, endMonth, zone, { currency }) =>
+  [selectItemStates, selectTrendEndMonth, selectZone, selectCurrency],
+  (states, endMonth, zone, currency) =>
     putCurrencyFirst(getSavingsTrends(states, endMonth, zone), currency),
 );
 

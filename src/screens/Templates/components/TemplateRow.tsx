@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -17,7 +17,7 @@ interface TemplateRowProps {
   onAdd(template: Template): void;
 }
 
-export function TemplateRow({
+function TemplateRowView({
   template,
   currency,
   isAdded,
@@ -57,3 +57,5 @@ export function TemplateRow({
     </View>
   );
 }
+
+export const TemplateRow = memo(TemplateRowView);

@@ -8,7 +8,7 @@ import { useCommand } from '../../../../hooks/useCommand';
 import { useRuntime } from '../../../../hooks/useRuntime';
 import type { ItemState } from '../../../../engine/replay';
 import { updateSettings } from '../../../../store/commands/settingsCommands';
-import { selectSettings } from '../../../../store/selectors/dataSelectors';
+import { selectCurrency } from '../../../../store/selectors/dataSelectors';
 import { selectItemStates } from '../../../../store/selectors/itemSelectors';
 import { RelabelDialog } from './RelabelDialog';
 
@@ -21,7 +21,7 @@ export function CurrencyRow(): ReactElement {
   const { t } = useTranslation();
   const { store } = useRuntime();
   const runCommand = useCommand();
-  const { currency } = useAppSelector(selectSettings);
+  const currency = useAppSelector(selectCurrency);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [itemsToRelabel, setItemsToRelabel] = useState<readonly ItemState[]>(
     [],
