@@ -13,6 +13,8 @@ export type TabParamList = {
   Settings: undefined;
 };
 
+export type TabName = keyof TabParamList;
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ItemForm: { itemId?: string } | undefined;
