@@ -11,6 +11,7 @@ export const useStyles = createStyles(
     emptyMessage: { paddingHorizontal: spacing.xs },
     cell: {
       justifyContent: 'center',
+      width: `${100 / COLUMN_COUNT}%`,
       height: size.row,
       borderRadius: radius.card,
     },
