@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
@@ -9,9 +9,10 @@ import {
 } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { useScreenInsets } from '../hooks/useScreenInsets';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { AppText } from './AppText';
 import { ModalHeader } from './ModalHeader';
-import { NoticeSnackbar } from './notice/NoticeSnackbar';
+import { ScreenNotice } from './notice/ScreenNotice';
 import { useStyles } from './Screen.styles';
 
 interface ScreenProps {
@@ -48,7 +49,6 @@ export function Screen({
   const styles = useStyles();
   const insets = useScreenInsets();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { isWide } = useLayout();
   const column = [styles.column, styles[maxWidth], isWide && styles.wideColumn];
   const safeArea = {
@@ -84,32 +84,36 @@ export function Screen({
             </View>
           )}
         </View>
-        <View style={styles.fill}>
-          {isScrollable ? (
-            <ScrollView
-              ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.grow, column]}
-            >
-              <View style={[styles.grow, styles.content, contentStyle]}>
+        <AfterFirstFrame>
+          <View style={styles.fill}>
+            {isScrollable ? (
+              <ScrollView
+                ref={scrollRef}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.grow, column]}
+              >
+                <View style={[styles.grow, styles.content, contentStyle]}>
+                  {children}
+                </View>
+              </ScrollView>
+            ) : (
+              <View style={[styles.fill, column, contentStyle]}>
                 {children}
               </View>
-            </ScrollView>
-          ) : (
-            <View style={[styles.fill, column, contentStyle]}>{children}</View>
-          )}
-          <View style={styles.overlay}>
-            {isFocused && <NoticeSnackbar />}
-            {Boolean(floatingAction) && (
-              <View style={styles.floatingAction}>{floatingAction}</View>
             )}
+            <View style={styles.overlay}>
+              <ScreenNotice />
+              {Boolean(floatingAction) && (
+                <View style={styles.floatingAction}>{floatingAction}</View>
+              )}
+            </View>
           </View>
-        </View>
-        {Boolean(footer) && (
-          <View style={column}>
-            <View style={styles.footer}>{footer}</View>
-          </View>
-        )}
+          {Boolean(footer) && (
+            <View style={column}>
+              <View style={styles.footer}>{footer}</View>
+            </View>
+          )}
+        </AfterFirstFrame>
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,7 +1,12 @@
-import { useState, type ReactElement } from 'react';
-import { SheetContent, type SheetContentProps } from './sheet/SheetContent';
-import { SheetModal } from './sheet/SheetModal';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useLayout } from '../hooks/useLayout';
+import { AfterFirstFrame } from './AfterFirstFrame';
+import { ModalWindow } from './sheet/ModalWindow';
+import type { SheetContentProps } from './sheet/SheetContent';
+import { SheetOverlay } from './sheet/SheetOverlay';
+import { SheetPanel } from './sheet/SheetPanel';
+import { SheetQueueEntry } from './sheet/SheetQueue';
+import { useSheetDuration } from './sheet/useOpenProgress';
 
 interface SheetProps extends SheetContentProps {
   /** A centred dialog in a narrow window too. */
@@ -20,31 +25,39 @@ export function Sheet({
   onClosed,
   ...contentProps
 }: SheetProps): ReactElement | null {
-  const { isOpen, title, isScrollable = true, onClose } = contentProps;
+  const { isOpen, title, onClose } = contentProps;
   const { isWide } = useLayout();
+  const duration = useSheetDuration(isOpen);
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) {
     setIsMounted(true);
   }
+
+  const isClosing = isMounted && !isOpen;
+  const finishClosing = useEffectEvent(() => {
+    setIsMounted(false);
+    onClosed?.();
+  });
+  useEffect(() => {
+    if (!isClosing) {
+      return undefined;
+    }
+    const timer = setTimeout(() => finishClosing(), duration);
+    return () => clearTimeout(timer);
+  }, [duration, isClosing]);
+
   if (!isMounted) {
     return null;
   }
-
   return (
-    <SheetModal
-      isOpen={isOpen}
-      isCentered={isDialog || isWide}
-      isFullHeight={!isScrollable}
-      accessibilityLabel={title}
-      onClose={onClose}
-      onClosed={() => {
-        setIsMounted(false);
-        onClosed?.();
-      }}
-    >
-      {dragGesture => (
-        <SheetContent {...contentProps} dragGesture={dragGesture} />
-      )}
-    </SheetModal>
+    <SheetQueueEntry>
+      <ModalWindow accessibilityLabel={title} onClose={onClose}>
+        <SheetOverlay isOpen={isOpen} onClose={onClose}>
+          <AfterFirstFrame>
+            <SheetPanel {...contentProps} isCentered={isDialog || isWide} />
+          </AfterFirstFrame>
+        </SheetOverlay>
+      </ModalWindow>
+    </SheetQueueEntry>
   );
 }

@@ -1,11 +1,14 @@
 import { useEffect, useState } from 'react';
 
 /**
- * Follows `value` one frame late, and is null in the first frame. React can discard a
+ * Starts as `initialValue` and follows `value` one frame late. React can discard a
  * `useDeferredValue` render, which leaves a FlashList with indexes into data it never gets.
  */
-export function useDelayedValue<Value>(value: Value): Value | null {
-  const [delayedValue, setDelayedValue] = useState<Value | null>(null);
+export function useDelayedValue<Value>(
+  value: Value,
+  initialValue = value,
+): Value {
+  const [delayedValue, setDelayedValue] = useState(initialValue);
   useEffect(() => {
     const frameId = requestAnimationFrame(() => setDelayedValue(value));
     return () => cancelAnimationFrame(frameId);

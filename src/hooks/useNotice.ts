@@ -1,4 +1,5 @@
 import { createContext } from 'react';
+import type { ValueStore } from '../utils/createValueStore';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface Notice {
@@ -7,11 +8,11 @@ export interface Notice {
   onUndo?(): void;
 }
 
-export const SetNoticeContext = createContext<
-  ((notice: Notice | null) => void) | null
->(null);
+export const NoticeContext = createContext<ValueStore<Notice | null> | null>(
+  null,
+);
 
 /** Returns `showNotice`, which replaces the content of the app's one snackbar. */
 export function useNotice(): (notice: Notice) => void {
-  return useRequiredContext(SetNoticeContext, 'NoticeProvider');
+  return useRequiredContext(NoticeContext, 'NoticeProvider').setValue;
 }

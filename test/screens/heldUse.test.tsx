@@ -3,11 +3,14 @@ import { START_TIME } from '../../dev/fakes/FakeClock';
 import { MS_PER_DAY, MS_PER_SECOND } from '../../src/engine/timeUnits';
 import { selectHeldUses } from '../../src/store/selectors/dataSelectors';
 import { startTestApp } from '../support/TestApp';
-import { advanceTimers, pressButton, renderApp } from './support/renderApp';
+import {
+  advanceFrame,
+  advanceTimers,
+  pressButton,
+  renderApp,
+} from './support/renderApp';
 
 const TAPPED_AT = START_TIME + 2 * MS_PER_DAY;
-
-beforeEach(() => jest.useFakeTimers());
 
 async function renderHeldUse() {
   const app = await startTestApp();
@@ -25,6 +28,7 @@ async function renderHeldUse() {
   );
   await app.runtime.reconcile();
   await renderApp(app);
+  await advanceFrame();
   return { app, itemId };
 }
 

@@ -5,8 +5,6 @@ import { updateSettings } from '../../src/store/commands/settingsCommands';
 import { startTestApp } from '../support/TestApp';
 import { advanceTimers, pressButton, renderApp } from './support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-
 function getSavingsTotals() {
   return within(screen.getByRole('button', { name: /^Saved in/ }))
     .getAllByText(/^[$¥][\d.]+$/)

@@ -1,22 +1,16 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { App } from '../../App';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { deleteItem, editItem } from '../../src/store/commands/itemCommands';
 import { selectItemStates } from '../../src/store/selectors/itemSelectors';
 import { startTestApp } from '../support/TestApp';
-
-jest.useFakeTimers();
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
+import { advanceFrame, pressButton, renderApp } from './support/renderApp';
 
 async function renderEditForm() {
   const app = await startTestApp();
   const itemId = await app.addItem();
-  render(<App runtime={app.runtime} />);
-  const row = await screen.findByRole('button', { name: /^Takeout,/ });
+  await renderApp(app);
+  const row = screen.getByRole('button', { name: /^Takeout,/ });
   fireEvent(row, 'longPress');
-  await screen.findByText('Edit Item');
+  await advanceFrame();
   return { app, itemId };
 }
 
@@ -26,7 +20,7 @@ test('saving preserves changes stored while the form was open', async () => {
   await act(() =>
     app.runCommand(editItem(itemId, { emoji: '🍕', costPerUse: 3000 })),
   );
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(app.getItemState(itemId)).toMatchObject({
     item: { name: 'Ramen', emoji: '🍕' },
@@ -37,7 +31,7 @@ test('saving preserves changes stored while the form was open', async () => {
 test('saving an unchanged form writes nothing', async () => {
   const { app } = await renderEditForm();
   const dataBefore = app.getState().data;
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(screen.queryByText('Edit Item')).toBeNull();
   expect(app.getState().data).toBe(dataBefore);
@@ -47,7 +41,7 @@ test('an item deleted while the form is open can be saved as a new item', async 
   const { app, itemId } = await renderEditForm();
   fireEvent.changeText(screen.getByLabelText('Name'), 'Ramen');
   await act(() => app.runCommand(deleteItem(itemId)));
-  pressButton('Save as new item');
+  await pressButton('Save as new item');
 
   expect(selectItemStates(app.getState())).toMatchObject([
     { item: { name: 'Ramen', emoji: '🍜' }, costPerUse: 2500 },

@@ -3,8 +3,6 @@ import { render, screen } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
 import { ListCell } from '../../src/components/ListCell';
 
-jest.useFakeTimers();
-
 function createList(rows: string[]) {
   return (
     <FlashList

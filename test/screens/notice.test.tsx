@@ -4,8 +4,6 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '../../src/engine/timeUnits';
 import { startTestApp } from '../support/TestApp';
 import { advanceTimers, pressButton, renderApp } from './support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-
 async function renderUndoNotice({ isScreenReaderEnabled = false } = {}) {
   const app = await startTestApp({
     systemPreferences: new FakeSystemPreferences({ isScreenReaderEnabled }),

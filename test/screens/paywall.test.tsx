@@ -4,8 +4,6 @@ import { deferCall } from '../support/deferCall';
 import { pressButton } from './support/renderApp';
 import { renderSettings } from './support/renderSettings';
 
-beforeEach(() => jest.useFakeTimers());
-
 function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
 }

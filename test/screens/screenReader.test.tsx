@@ -47,13 +47,10 @@ function getAnnouncements() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   const app = await startTestApp();
   await app.addItem();
   await renderApp(app);
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe('with every tab and a form with errors mounted', () => {
   beforeEach(async () => {

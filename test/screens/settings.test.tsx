@@ -3,8 +3,6 @@ import { setSyncEnabled } from '../../src/store/commands/syncCommands';
 import { pressButton } from './support/renderApp';
 import { renderSettings } from './support/renderSettings';
 
-beforeEach(() => jest.useFakeTimers());
-
 async function toggleSwitch(name: RegExp) {
   await act(async () => fireEvent.press(screen.getByRole('switch', { name })));
 }

@@ -12,8 +12,6 @@ import {
 
 const HISTORY_ROW = /^Takeout, Kept/;
 
-beforeEach(() => jest.useFakeTimers());
-
 async function renderStats() {
   const app = await startTestApp();
   app.services.billing.setTier('pro');

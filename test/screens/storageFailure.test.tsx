@@ -5,8 +5,6 @@ import { ROOT_KEY, ROOT_MIRROR_KEY } from '../../src/database/keys';
 import { startTestApp } from '../support/TestApp';
 import { pressButton } from './support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-
 function corruptRoots(storage: FakeStorage) {
   storage.setString(ROOT_KEY, '{');
   storage.setString(ROOT_MIRROR_KEY, '{');

@@ -10,8 +10,6 @@ import { deleteItem } from '../../src/store/commands/itemCommands';
 import { startTestApp, type TestApp } from '../support/TestApp';
 import { advanceTimers, pressButton, renderApp } from './support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-
 async function openTakeoutSheet(app: TestApp) {
   await renderApp(app);
   await pressButton(/^Takeout,/);

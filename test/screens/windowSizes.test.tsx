@@ -6,8 +6,6 @@ import { startTestApp } from '../support/TestApp';
 import { pressButton, pressTab, renderApp } from './support/renderApp';
 import { setWindowSize } from './support/setWindowSize';
 
-beforeEach(() => jest.useFakeTimers());
-
 async function renderCoolingItem() {
   const app = await startTestApp();
   await app.addCoolingItem();

@@ -1,21 +1,21 @@
 import {
-  createContext,
   useEffect,
   useState,
+  useSyncExternalStore,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsForeground } from '../../hooks/useIsForeground';
-import { SetNoticeContext, type Notice } from '../../hooks/useNotice';
+import { NoticeContext, type Notice } from '../../hooks/useNotice';
 import { usePreferences } from '../../hooks/usePreferences';
+import { createValueStore } from '../../utils/createValueStore';
 
 const NOTICE_TIMEOUT_MS = 8000;
 
-export const CurrentNoticeContext = createContext<Notice | null>(null);
-
 export function NoticeProvider({ children }: PropsWithChildren): ReactElement {
-  const [notice, setNotice] = useState<Notice | null>(null);
+  const [store] = useState(() => createValueStore<Notice | null>(null));
+  const notice = useSyncExternalStore(store.subscribe, store.getValue);
   const { isScreenReaderEnabled } = usePreferences();
   const isForeground = useIsForeground();
   useAnnouncement(notice?.message);
@@ -24,13 +24,9 @@ export function NoticeProvider({ children }: PropsWithChildren): ReactElement {
     if (notice === null || isScreenReaderEnabled || !isForeground) {
       return undefined;
     }
-    const timer = setTimeout(() => setNotice(null), NOTICE_TIMEOUT_MS);
+    const timer = setTimeout(() => store.setValue(null), NOTICE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [notice, isScreenReaderEnabled, isForeground]);
+  }, [notice, isScreenReaderEnabled, isForeground, store]);
 
-  return (
-    <SetNoticeContext value={setNotice}>
-      <CurrentNoticeContext value={notice}>{children}</CurrentNoticeContext>
-    </SetNoticeContext>
-  );
+  return <NoticeContext value={store}>{children}</NoticeContext>;
 }

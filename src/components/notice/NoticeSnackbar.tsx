@@ -1,15 +1,14 @@
-import { useContext, useState, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useLayout } from '../../hooks/useLayout';
-import { SetNoticeContext } from '../../hooks/useNotice';
+import { NoticeContext } from '../../hooks/useNotice';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { useIsCoveredBySheet } from '../sheet/SheetQueue';
 import { Touchable } from '../Touchable';
-import { CurrentNoticeContext } from './NoticeProvider';
 import { styles } from './NoticeSnackbar.styles';
 
 interface NoticeSnackbarProps {
@@ -23,15 +22,15 @@ export function NoticeSnackbar({
 }: NoticeSnackbarProps): ReactElement | null {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
-  const notice = useContext(CurrentNoticeContext);
-  const setNotice = useRequiredContext(SetNoticeContext, 'NoticeProvider');
+  const store = useRequiredContext(NoticeContext, 'NoticeProvider');
+  const notice = useSyncExternalStore(store.subscribe, store.getValue);
   const isCovered = useIsCoveredBySheet();
   const [skippedNotice] = useState(isInSheet ? notice : null);
   if (notice === null || notice === skippedNotice || isCovered) {
     return null;
   }
 
-  const dismissNotice = (): void => setNotice(null);
+  const dismissNotice = (): void => store.setValue(null);
   const undoAction = (): void => {
     // Dismiss first, because `onUndo` can show a notice of its own.
     dismissNotice();

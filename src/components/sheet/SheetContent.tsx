@@ -10,6 +10,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
+import { AfterFirstFrame } from '../AfterFirstFrame';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { LiveRegion } from '../LiveRegion';
@@ -110,7 +111,9 @@ function LiveSheetContent({
           {isFooterScrolling && buttons}
         </ScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>
+          <AfterFirstFrame>{children}</AfterFirstFrame>
+        </View>
       )}
       {!isFooterScrolling && buttons && (
         <View style={styles.footer}>{buttons}</View>

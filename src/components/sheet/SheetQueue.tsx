@@ -2,48 +2,51 @@ import {
   createContext,
   useId,
   useLayoutEffect,
-  useMemo,
   useState,
-  type Dispatch,
+  useSyncExternalStore,
   type PropsWithChildren,
   type ReactElement,
-  type SetStateAction,
 } from 'react';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
+import {
+  createValueStore,
+  type ValueStore,
+} from '../../utils/createValueStore';
 
-interface QueueState {
-  readonly sheetIds: readonly string[];
-  readonly setSheetIds: Dispatch<SetStateAction<readonly string[]>>;
-}
+type SheetIds = readonly string[];
 
-const SheetQueueContext = createContext<QueueState | null>(null);
+const SheetQueueContext = createContext<ValueStore<SheetIds> | null>(null);
 
 /**
  * An iOS view controller presents one modal at a time and drops any other, so sibling
  * sheets show in turn. The app has one queue, and each sheet has one for its children.
  */
 export function SheetQueue({ children }: PropsWithChildren): ReactElement {
-  const [sheetIds, setSheetIds] = useState<readonly string[]>([]);
-  const queue = useMemo(() => ({ sheetIds, setSheetIds }), [sheetIds]);
+  const [queue] = useState(() => createValueStore<SheetIds>([]));
   return <SheetQueueContext value={queue}>{children}</SheetQueueContext>;
 }
 
-/** Enqueues the calling sheet while it is mounted. */
-export function useIsFirstInQueue(): boolean {
+/** Joins the queue while it is mounted, and renders its children once it is first. */
+export function SheetQueueEntry({
+  children,
+}: PropsWithChildren): ReactElement | null {
   const sheetId = useId();
-  const { sheetIds, setSheetIds } = useRequiredContext(
-    SheetQueueContext,
-    'SheetQueue',
-  );
+  const queue = useRequiredContext(SheetQueueContext, 'SheetQueue');
   useLayoutEffect(() => {
-    setSheetIds(ids => [...ids, sheetId]);
-    return () => setSheetIds(ids => ids.filter(id => id !== sheetId));
-  }, [sheetId, setSheetIds]);
-  return sheetIds[0] === sheetId;
+    queue.setValue([...queue.getValue(), sheetId]);
+    return () => queue.setValue(queue.getValue().filter(id => id !== sheetId));
+  }, [queue, sheetId]);
+  const isFirst = useSyncExternalStore(
+    queue.subscribe,
+    () => queue.getValue()[0] === sheetId,
+  );
+  return isFirst ? <SheetQueue>{children}</SheetQueue> : null;
 }
 
 export function useIsCoveredBySheet(): boolean {
-  return (
-    useRequiredContext(SheetQueueContext, 'SheetQueue').sheetIds.length > 0
+  const queue = useRequiredContext(SheetQueueContext, 'SheetQueue');
+  return useSyncExternalStore(
+    queue.subscribe,
+    () => queue.getValue().length > 0,
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OverviewLayout } from '../../components/OverviewLayout';
 import { Screen } from '../../components/Screen';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { RootScreenProps } from '../../navigation/types';
@@ -18,20 +17,15 @@ export function SavingsScreen({
   );
   return (
     <Screen title={t('savings.title')} leading="back" isScrollable={false}>
-      <OverviewLayout
+      <CreditSections
+        month={savings.month}
+        credits={savings.credits}
         overview={
           <SavingsOverview
             savings={savings}
             onChangeMonth={month => navigation.setParams({ month })}
           />
         }
-        renderList={header => (
-          <CreditSections
-            month={savings.month}
-            credits={savings.credits}
-            header={header}
-          />
-        )}
       />
     </Screen>
   );

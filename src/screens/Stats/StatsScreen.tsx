@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MonthStepper } from '../../components/MonthStepper';
-import { OverviewLayout } from '../../components/OverviewLayout';
 import { Screen } from '../../components/Screen';
 import { EmptyStats } from './components/EmptyStats';
 import { HistoryList } from './components/HistoryList';
@@ -37,22 +36,15 @@ export function StatsScreen(): ReactElement {
         />
       }
     >
-      <OverviewLayout
+      <HistoryList
+        stats={delayedStats}
         overview={
           <>
             <MonthTotals month={month} summary={summary} />
-            {delayedStats && (
-              <MonthCharts stats={delayedStats} onSelectMonth={setMonth} />
-            )}
+
+            <MonthCharts stats={delayedStats} onSelectMonth={setMonth} />
           </>
         }
-        renderList={header => (
-          <HistoryList
-            stats={delayedStats}
-
-            header={header}
-          />
-        )}
       />
     </Screen>
   );

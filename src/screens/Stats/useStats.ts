@@ -10,8 +10,8 @@ import {
 
 interface Stats {
   readonly stats: MonthStats;
-  /** For the charts and History, so that a tap shows the totals first. Null in the first frame. */
-  readonly delayedStats: MonthStats | null;
+  /** For the charts and History, so that a tap shows the totals first. */
+  readonly delayedStats: MonthStats;
   setMonth(month: MonthIndex): void;
 }
 

@@ -10,9 +10,12 @@ import { App } from '../../../App';
 import { MS_PER_SECOND } from '../../../src/engine/timeUnits';
 import type { TestApp } from '../../support/TestApp';
 
+const FRAME_DURATION_MS = 16;
+
 export async function renderApp(app: TestApp) {
   render(<App runtime={app.runtime} />);
   await screen.findByRole('heading', { name: 'Bide' });
+  await advanceFrame();
 }
 
 type TestElement = typeof screen.root;
@@ -30,15 +33,19 @@ export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
   await waitFor(() => expect(isInsideInertView(button)).toBe(false));
   await act(async () => fireEvent.press(button));
+  await advanceFrame();
 }
 
-/** Requires Jest's fake timers. */
 export async function pressTab(name: string) {
   await act(async () => fireEvent.press(screen.getByRole('tab', { name })));
   await advanceTimers(MS_PER_SECOND);
 }
 
-/** Requires Jest's fake timers. */
 export async function advanceTimers(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Mounts the content of a screen or sheet that has just opened. */
+export function advanceFrame() {
+  return advanceTimers(FRAME_DURATION_MS);
 }

@@ -10,3 +10,5 @@ setUpTests();
 
 // The default of 1 s is too short for a first render on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => jest.useFakeTimers());

@@ -4,7 +4,6 @@ import { SavingsChart } from '../../../components/charts/SavingsChart';
 import { Columns } from '../../../components/Columns';
 import { LockedBlock } from '../../../components/LockedBlock';
 import type { ItemState } from '../../../engine/replay';
-import { useIsFirstFrame } from '../../../hooks/useIsFirstFrame';
 import { useLayout } from '../../../hooks/useLayout';
 import { useItemDetails } from '../useItemDetails';
 import { CalendarCard } from './CalendarCard';
@@ -18,7 +17,6 @@ interface DetailCardsProps {
 export function DetailCards({ itemState }: DetailCardsProps): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const isFirstFrame = useIsFirstFrame();
   const { month, bounds, figures, trend, calendar, setMonth } =
     useItemDetails(itemState);
 
@@ -35,8 +33,8 @@ export function DetailCards({ itemState }: DetailCardsProps): ReactElement {
               description={t('itemDetails.figures.locked')}
             />
           )}
-          {!isFirstFrame && figures && <ItemFigureTiles figures={figures} />}
-          {!isFirstFrame && trend && (
+          {figures && <ItemFigureTiles figures={figures} />}
+          {trend && (
             <SavingsChart
               trend={trend}
               selectedMonth={month}
@@ -47,14 +45,12 @@ export function DetailCards({ itemState }: DetailCardsProps): ReactElement {
         </>
       }
       second={
-        !isFirstFrame && (
-          <CalendarCard
-            calendar={calendar}
-            month={month}
-            bounds={bounds}
-            onChange={setMonth}
-          />
-        )
+        <CalendarCard
+          calendar={calendar}
+          month={month}
+          bounds={bounds}
+          onChange={setMonth}
+        />
       }
     />
   );

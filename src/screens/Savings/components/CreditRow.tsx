@@ -12,7 +12,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { selectTodayStart } from '../../../store/selectors/monthSelectors';
 import { styles } from './CreditRow.styles';
 
-export interface CreditRowProps {
+interface CreditRowProps {
   readonly entry: CreditEntry;
   readonly section: keyof CreditList;
   /** The index within the section. */

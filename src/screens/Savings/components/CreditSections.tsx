@@ -1,17 +1,13 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { EmptyCard } from '../../../components/EmptyCard';
-import { ListCell } from '../../../components/ListCell';
 import { LockedBlock } from '../../../components/LockedBlock';
+import { OverviewList } from '../../../components/OverviewList';
 import { SectionLabel } from '../../../components/SectionLabel';
 import type { MonthIndex } from '../../../engine/calendar';
 import type { CreditList } from '../../../engine/creditList';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useIsFirstFrame } from '../../../hooks/useIsFirstFrame';
-import { CreditRow, type CreditRowProps } from './CreditRow';
-import { styles } from './CreditSections.styles';
+import { CreditRow } from './CreditRow';
 
 const SECTIONS = ['earned', 'upcoming'] as const;
 
@@ -19,53 +15,37 @@ interface CreditSectionsProps {
   readonly month: MonthIndex;
   /** Null if the tier locks the month. */
   readonly credits: CreditList | null;
-  /** Scrolls with the list, above its heading. */
-  readonly header: ReactNode;
+  readonly overview: ReactNode;
 }
 
-function buildRows(credits: CreditList): CreditRowProps[] {
+function createRows(credits: CreditList): ReactElement[] {
   return SECTIONS.flatMap(section =>
-    credits[section].map((entry, index, entries) => ({
-      entry,
-      section,
-      index,
-      sectionLength: entries.length,
-    })),
+    credits[section].map((entry, index, entries) => (
+      <CreditRow
+        key={entry.credit.id}
+        entry={entry}
+        section={section}
+        index={index}
+        sectionLength={entries.length}
+      />
+    )),
   );
-}
-
-function renderRow({
-  item: row,
-}: ListRenderItemInfo<CreditRowProps>): ReactElement {
-  return <CreditRow {...row} />;
-}
-
-function getRowKey({ entry }: CreditRowProps): string {
-  return entry.credit.id;
 }
 
 export function CreditSections({
   month,
   credits,
-  header,
+  overview,
 }: CreditSectionsProps): ReactElement {
   const { t } = useTranslation();
   const { formatCount, formatMonth } = useFormatter();
-  const rows = useMemo(() => credits && buildRows(credits), [credits]);
-  const isFirstFrame = useIsFirstFrame();
   const title = t('savings.earned.title');
 
   return (
-    <FlashList
-      data={isFirstFrame ? null : rows}
-      CellRendererComponent={ListCell}
-      renderItem={renderRow}
-      keyExtractor={getRowKey}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
+    <OverviewList
+      overview={overview}
+      heading={
+        <>
           {credits === null ? (
             <LockedBlock
               feature="fullHistory"
@@ -85,8 +65,9 @@ export function CreditSections({
               message={t('savings.earned.none', { month: formatMonth(month) })}
             />
           )}
-        </View>
+        </>
       }
+      rows={credits === null ? [] : createRows(credits)}
     />
   );
 }

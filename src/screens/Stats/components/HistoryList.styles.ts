@@ -1,10 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { tokens } from '../../../theme';
 
-const { spacing } = tokens;
-
 export const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-  header: { gap: spacing.sm, paddingBottom: spacing.sm },
-  footer: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  footer: { paddingTop: tokens.spacing.md },
 });

@@ -1,16 +1,8 @@
-import { useScrollToTop } from '@react-navigation/native';
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-} from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CardSegment } from '../../../components/CardSegment';
-import { ListCell } from '../../../components/ListCell';
-import type { HistoryEntry } from '../../../engine/history';
+import { OverviewList } from '../../../components/OverviewList';
 import { useDeleteEntry } from '../../../hooks/useDeleteEntry';
 import type { MonthStats } from '../../../store/selectors/statsSelectors';
 import { HistoryHeading } from './HistoryHeading';
@@ -20,70 +12,55 @@ import { SwipeToDelete } from './SwipeToDelete';
 import { useHasInlineCosts } from './useHasInlineCosts';
 import type { OpenRowRef } from './useSwipeReveal';
 
-/** About four rows beyond each edge. A change of month renders every mounted row again. */
-const DRAW_DISTANCE = 250;
-
 interface HistoryListProps {
-  /** Null shows only `header`. */
-  readonly stats: MonthStats | null;
-  /** Scrolls with the list, above its heading. */
-  readonly header: ReactNode;
+  readonly stats: MonthStats;
+  readonly overview: ReactNode;
 }
 
-function getEntryKey({ log }: HistoryEntry): string {
-  return log.id;
-}
-
-export function HistoryList({ stats, header }: HistoryListProps): ReactElement {
+export function HistoryList({
+  stats,
+  overview,
+}: HistoryListProps): ReactElement {
   const { t } = useTranslation();
   const deleteEntry = useDeleteEntry();
   const openRowRef: OpenRowRef = useRef(null);
-  const listRef = useRef<FlashListRef<HistoryEntry>>(null);
-  useScrollToTop(listRef);
-  const entryCount = stats?.history?.length ?? 0;
-  const hasInlineCosts = useHasInlineCosts(stats?.history ?? []);
+  const { history } = stats;
+  const hasInlineCosts = useHasInlineCosts(history ?? []);
 
-  const renderEntry = useCallback<ListRenderItem<HistoryEntry>>(
-    ({ item: entry, index }) => (
-      <CardSegment isFirst={index === 0} isLast={index === entryCount - 1}>
-        <SwipeToDelete
-          rowId={entry.log.id}
-          openRowRef={openRowRef}
-          onDelete={() => deleteEntry(entry)}
+  const rows = useMemo(
+    () =>
+      (history ?? []).map((entry, index, entries) => (
+        <CardSegment
+          key={entry.log.id}
+          isFirst={index === 0}
+          isLast={index === entries.length - 1}
         >
-          {isRevealed => (
-            <HistoryRow
-              {...entry}
-              isCostInline={hasInlineCosts}
-              isDisabled={isRevealed}
-              onDelete={deleteEntry}
-            />
-          )}
-        </SwipeToDelete>
-      </CardSegment>
-    ),
-    [deleteEntry, entryCount, hasInlineCosts],
+          <SwipeToDelete
+            rowId={entry.log.id}
+            openRowRef={openRowRef}
+            onDelete={() => deleteEntry(entry)}
+          >
+            {isRevealed => (
+              <HistoryRow
+                {...entry}
+                isCostInline={hasInlineCosts}
+                isDisabled={isRevealed}
+                onDelete={deleteEntry}
+              />
+            )}
+          </SwipeToDelete>
+        </CardSegment>
+      )),
+    [deleteEntry, hasInlineCosts, history],
   );
 
   return (
-    <FlashList
-      ref={listRef}
-      data={stats?.history}
-      CellRendererComponent={ListCell}
-      renderItem={renderEntry}
-      drawDistance={DRAW_DISTANCE}
-      keyExtractor={getEntryKey}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
-      onScrollBeginDrag={() => openRowRef.current?.()}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          {stats && <HistoryHeading stats={stats} />}
-        </View>
-      }
-      ListFooterComponent={
-        entryCount > 0 ? (
+    <OverviewList
+      overview={overview}
+      heading={<HistoryHeading stats={stats} />}
+      rows={rows}
+      footer={
+        rows.length > 0 ? (
           <AppText
             variant="caption"
             color="textSecondary"
@@ -94,6 +71,7 @@ export function HistoryList({ stats, header }: HistoryListProps): ReactElement {
           </AppText>
         ) : null
       }
+      onScrollBeginDrag={() => openRowRef.current?.()}
     />
   );
 }

@@ -11,4 +11,6 @@ export const styles = StyleSheet.create({
     paddingStart: spacing.md,
     paddingBottom: spacing.md,
   },
+  list: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

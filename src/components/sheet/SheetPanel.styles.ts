@@ -4,9 +4,6 @@ const HANDLE_WIDTH = 36;
 const MAX_FULL_HEIGHT = 720;
 
 export const useStyles = createStyles(({ colors, radius, size, spacing }) => ({
-  root: { flex: 1, overflow: 'hidden' },
-  inert: { pointerEvents: 'box-only' },
-  scrim: { backgroundColor: colors.scrim },
   layer: { flex: 1, pointerEvents: 'box-none' },
   alignBottom: { justifyContent: 'flex-end', marginTop: spacing.md },
   alignCenter: { justifyContent: 'center', margin: spacing.md },

@@ -1,0 +1,28 @@
+import type { Subscribable } from '../services/Subscribable';
+
+export interface ValueStore<Value> extends Subscribable {
+  getValue(): Value;
+  setValue(value: Value): void;
+}
+
+/**
+ * For `useSyncExternalStore`. When a context's value changes, React searches the provider's
+ * whole tree for readers, so a provider near the root passes a store instead.
+ */
+export function createValueStore<Value>(
+  initialValue: Value,
+): ValueStore<Value> {
+  const listeners = new Set<() => void>();
+  let currentValue = initialValue;
+  return {
+    getValue: () => currentValue,
+    setValue: value => {
+      currentValue = value;
+      listeners.forEach(listener => listener());
+    },
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
