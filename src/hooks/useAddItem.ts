@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import type { ItemInput } from '../engine/records';
 import { addItem } from '../store/commands/itemCommands';
 import { useCommand } from './useCommand';
@@ -13,19 +12,16 @@ export function useAddItem(): TryAddItem {
   const runCommand = useCommand();
   const { haptics } = useServices();
 
-  return useCallback<TryAddItem>(
-    (input, templateId) => {
-      const result = runCommand(addItem(input, templateId));
-      if (!result.ok) {
-        return false;
-      }
-      if (result.value.status === 'limitReached') {
-        navigation.navigate('Paywall', { feature: 'unlimitedItems' });
-        return false;
-      }
-      haptics.playEffect('success');
-      return true;
-    },
-    [haptics, navigation, runCommand],
-  );
+  return (input: ItemInput, templateId?: string): boolean => {
+    const result = runCommand(addItem(input, templateId));
+    if (!result.ok) {
+      return false;
+    }
+    if (result.value.status === 'limitReached') {
+      navigation.navigate('Paywall', { feature: 'unlimitedItems' });
+      return false;
+    }
+    haptics.playEffect('success');
+    return true;
+  };
 }

@@ -55,7 +55,7 @@ const DEFINITIONS = {
   ],
 } as const;
 
-type TemplateCategory = keyof typeof DEFINITIONS;
+export type TemplateCategory = keyof typeof DEFINITIONS;
 
 export interface Template {
   readonly id: (typeof DEFINITIONS)[TemplateCategory][number]['id'];

@@ -60,3 +60,12 @@ export const selectSections = createAppSelector(
   splitSections,
   { memoizeOptions: { resultEqualityCheck: hasSameSections } },
 );
+
+export function selectIsTemplateAdded(
+  state: RootState,
+  templateId: string,
+): boolean {
+  return selectItemStates(state).some(
+    ({ item }) => item.templateId === templateId,
+  );
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -6,25 +6,28 @@ import { Badge } from '../../../components/Badge';
 import { EmojiTile } from '../../../components/EmojiTile';
 import { Touchable } from '../../../components/Touchable';
 import type { Template } from '../../../engine/templates/templates';
+import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useLayout } from '../../../hooks/useLayout';
 import { useTermsLabel } from '../../../hooks/useTermsLabel';
+import { selectIsTemplateAdded } from '../../../store/selectors/itemSelectors';
 import { styles } from './TemplateRow.styles';
 
 interface TemplateRowProps {
   readonly template: Template;
   readonly currency: string;
-  readonly isAdded: boolean;
   onAdd(template: Template): void;
 }
 
-function TemplateRowView({
+export function TemplateRow({
   template,
   currency,
-  isAdded,
   onAdd,
 }: TemplateRowProps): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
+  const isAdded = useAppSelector(state =>
+    selectIsTemplateAdded(state, template.id),
+  );
   const terms = useTermsLabel(
     { amount: template.suggestedCost, currency },
     template.cooldownSeconds,
@@ -57,5 +60,3 @@ function TemplateRowView({
     </View>
   );
 }
-
-export const TemplateRow = memo(TemplateRowView);
