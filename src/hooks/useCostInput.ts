@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { CostFormat } from '../engine/input/costFormat';
 import { parseCost, type CostResult } from '../engine/input/parseCost';
+import { createSuccess } from '../engine/input/parseResult';
 import type { Hundredths } from '../engine/records';
 import { useFormatter } from './useFormatter';
 
@@ -33,7 +34,10 @@ export function useCostInput(
     text,
     currency,
     format,
-    result: parseCost(text, format),
+    result:
+      editedText === null && defaultAmount !== null
+        ? createSuccess(defaultAmount)
+        : parseCost(text, format),
     isPrefilled: defaultAmount !== null,
     setText,
   };

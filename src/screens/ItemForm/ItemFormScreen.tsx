@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ChoiceChips } from '../../components/ChoiceChips';
 import { CostField } from '../../components/CostField';
 import { Screen } from '../../components/Screen';
-import { SELECTABLE_CATEGORIES, type Category } from '../../engine/records';
 import type { RootScreenProps } from '../../navigation/types';
+import { CategoryField } from './components/CategoryField';
 import { CooldownField } from './components/CooldownField';
 import { DeleteItemButton } from './components/DeleteItemButton';
 import { DiscardGuard } from './components/DiscardGuard';
@@ -88,14 +87,9 @@ export function ItemFormScreen({
           isEmptyErrorHidden={!isSubmitted}
           onChangeText={name => fields.updateFields({ name })}
         />
-        <ChoiceChips<Category>
-          label={t('itemForm.category')}
-          options={SELECTABLE_CATEGORIES.map(value => ({
-            value,
-            label: t(`common.categories.${value}`),
-          }))}
-          value={fields.category}
-          onChange={category => fields.updateFields({ category })}
+        <CategoryField
+          category={fields.category}
+          onChange={fields.updateFields}
         />
         <CooldownField
           ref={cooldownRef}
@@ -116,7 +110,7 @@ export function ItemFormScreen({
           formatHint={amount => t(`itemForm.cost.${costHintKey}`, { amount })}
         />
       </FormScrollView>
-      <DiscardGuard isEnabled={form.hasUnsavedChanges} />
+      <DiscardGuard hasChanges={fields.hasChanges} isStored={form.isStored} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { DEFAULT_COOLDOWN_SECONDS } from '../../engine/input/cooldownLength';
 import { parseName, type NameResult } from '../../engine/input/parseText';
 import type { Category, ItemInput } from '../../engine/records';
@@ -44,6 +44,11 @@ export function useItemFields(
   const storedSeconds = itemState?.cooldownSeconds ?? DEFAULT_COOLDOWN_SECONDS;
   const storedCost = itemState?.costPerUse ?? null;
   const [edits, setEdits] = useState<Partial<Identity>>({});
+  const updateFields = useCallback(
+    (changes: Partial<Identity>) =>
+      setEdits(current => ({ ...current, ...changes })),
+    [],
+  );
   const cost = useCostInput(currency, storedCost);
   const cooldown = useCooldownInput(storedSeconds, cost.format);
 
@@ -85,8 +90,6 @@ export function useItemFields(
       isCategoryChanged ||
       isCooldownChanged ||
       isCostChanged,
-    updateFields(changes: Partial<Identity>): void {
-      setEdits(current => ({ ...current, ...changes }));
-    },
+    updateFields,
   };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ItemInput } from '../../engine/records';
 import type { ItemState } from '../../engine/replay';
@@ -19,7 +19,8 @@ interface ItemForm {
   /** Undefined for a new item and once the item is deleted. */
   readonly itemState: ItemState | undefined;
   readonly isDeletedElsewhere: boolean;
-  readonly hasUnsavedChanges: boolean;
+  /** True once the item is saved or deleted. */
+  isStored(): boolean;
   saveItem(input: ItemInput): void;
   removeItem(): void;
 }
@@ -30,11 +31,7 @@ export function useItemForm(itemId: string | undefined): ItemForm {
   const runCommand = useCommand();
   const tryAddItem = useAddItem();
   const showNotice = useNotice();
-  const [status, setStatus] = useState<'editing' | 'saved' | 'deleted'>(
-    'editing',
-  );
-  const isEditing = status === 'editing';
-  // A second tap can arrive before the render that updates `status`.
+  // A ref, because a second tap and the discard guard both read it before the next render.
   const isStoredRef = useRef(false);
 
   const defaultCurrency = useAppSelector(selectCurrency);
@@ -48,21 +45,11 @@ export function useItemForm(itemId: string | undefined): ItemForm {
     itemState?.item.currency ?? defaultCurrency,
   );
 
-  // Navigates after the render in which `hasUnsavedChanges` has released the discard guard.
-  useEffect(() => {
-    if (status === 'saved') {
-      navigation.goBack();
-    } else if (status === 'deleted') {
-      navigation.popToTop();
-    }
-  }, [status, navigation]);
-
   return {
     fields,
     itemState,
-    isDeletedElsewhere:
-      isEditing && itemId !== undefined && itemState === undefined,
-    hasUnsavedChanges: isEditing && fields.hasChanges,
+    isDeletedElsewhere: itemId !== undefined && itemState === undefined,
+    isStored: () => isStoredRef.current,
     saveItem(input: ItemInput): void {
       if (isStoredRef.current) {
         return;
@@ -71,14 +58,15 @@ export function useItemForm(itemId: string | undefined): ItemForm {
         ? runCommand(editItem(itemState.item.id, input)).ok
         : tryAddItem(input);
       if (isStoredRef.current) {
-        setStatus('saved');
+        navigation.goBack();
       }
     },
     removeItem(): void {
       if (itemState && runCommand(deleteItem(itemState.item.id)).ok) {
         const { name } = itemState.item;
         showNotice({ message: t('itemForm.delete.done', { name }) });
-        setStatus('deleted');
+        isStoredRef.current = true;
+        navigation.popToTop();
       }
     },
   };

@@ -8,16 +8,24 @@ import { Keyboard } from 'react-native';
 import { DiscardDialog } from '../../../components/DiscardDialog';
 
 interface DiscardGuardProps {
-  readonly isEnabled: boolean;
+  readonly hasChanges: boolean;
+  isStored(): boolean;
 }
 
 /** Holds any navigation action that would remove the screen until the user confirms it. */
-export function DiscardGuard({ isEnabled }: DiscardGuardProps): ReactElement {
+export function DiscardGuard({
+  hasChanges,
+  isStored,
+}: DiscardGuardProps): ReactElement {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
     null,
   );
-  usePreventRemove(isEnabled, ({ data }) => {
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isStored()) {
+      navigation.dispatch(data.action);
+      return;
+    }
     Keyboard.dismiss();
     setPendingAction(data.action);
   });
