@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FakeSystemPreferences } from '../../dev/fakes/FakeSystemPreferences';
 import {
   MS_PER_DAY,
   MS_PER_HOUR,
@@ -65,15 +66,20 @@ describe('the compliance notice', () => {
 });
 
 describe('the second tap of a double tap', () => {
-  test('logs nothing while the sheet is opening', async () => {
-    const app = await startTestApp();
-    const itemId = await app.addItem();
-    await openTakeoutSheet(app);
+  test.each([false, true])(
+    'logs nothing in a sheet that has just opened, with isReduceMotionEnabled=%s',
+    async isReduceMotionEnabled => {
+      const app = await startTestApp({
+        systemPreferences: new FakeSystemPreferences({ isReduceMotionEnabled }),
+      });
+      const itemId = await app.addItem();
+      await openTakeoutSheet(app);
 
-    await pressImmediately('Use now');
+      await pressImmediately('Use now');
 
-    expect(app.getItemState(itemId).uses).toEqual([]);
-  });
+      expect(app.getItemState(itemId).uses).toEqual([]);
+    },
+  );
 
   test.each(['Confirm', 'Wait'])(
     'does not reach %s after Use anyway',

@@ -1,14 +1,10 @@
-import {
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStyles } from './SheetOverlay.styles';
-import { useOpenProgress, useSheetDuration } from './useOpenProgress';
+import { useHasJustChanged } from './useHasJustChanged';
+import { useOpenProgress } from './useOpenProgress';
 
 /** Above 0, so that the first frame after a tap shows a change. */
 const INITIAL_SCRIM_OPACITY = 0.2;
@@ -18,7 +14,7 @@ interface SheetOverlayProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/** The scrim under `children`. Both ignore touches while they move, such as the second of a double tap. */
+/** The scrim under `children`. Both ignore the second tap of a double tap, and any while closing. */
 export function SheetOverlay({
   isOpen,
   children,
@@ -27,16 +23,11 @@ export function SheetOverlay({
   const styles = useStyles();
   const opacity = useOpenProgress(isOpen, INITIAL_SCRIM_OPACITY);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const openDuration = useSheetDuration(true);
-  const [hasOpened, setHasOpened] = useState(openDuration === 0);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasOpened(true), openDuration);
-    return () => clearTimeout(timer);
-  }, [openDuration]);
+  const hasJustOpened = useHasJustChanged(isOpen, false);
 
   return (
     <GestureHandlerRootView
-      style={[styles.root, !(isOpen && hasOpened) && styles.inert]}
+      style={[styles.root, (!isOpen || hasJustOpened) && styles.inert]}
     >
       <Animated.View
         aria-hidden

@@ -2,9 +2,12 @@ import { useEffect, useState } from 'react';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
-/** True for the length of a double tap after `value` changes. */
-export function useHasJustChanged(value: string): boolean {
-  const [stableValue, setStableValue] = useState(value);
+/** True for the length of a double tap after `value` changes, or starts unlike `initialValue`. */
+export function useHasJustChanged<Value>(
+  value: Value,
+  initialValue = value,
+): boolean {
+  const [stableValue, setStableValue] = useState(initialValue);
   useEffect(() => {
     if (value === stableValue) {
       return undefined;
