@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 /**
- * Starts as `initialValue` and follows `value` one frame late. React can discard a
- * `useDeferredValue` render, which leaves a FlashList with indexes into data it never gets.
+ * Starts as `initialValue` and follows `value` one frame late. A `useDeferredValue` render
+ * finishes later, and React can discard it, which leaves a FlashList with invalid indexes.
  */
 export function useDelayedValue<Value>(
   value: Value,

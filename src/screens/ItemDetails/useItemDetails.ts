@@ -13,6 +13,7 @@ import {
   type SavingsTrend,
 } from '../../engine/savingsTrend';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useDelayedValue } from '../../hooks/useDelayedValue';
 import { useHasFeature } from '../../hooks/useHasFeature';
 import { usePreferences } from '../../hooks/usePreferences';
 import {
@@ -32,7 +33,7 @@ interface ItemDetails {
   readonly figures: ItemFigures | null;
   /** Undefined if it is locked or has no savings. */
   readonly trend: SavingsTrend | undefined;
-  /** Null if the tier locks the month. */
+  /** Follows `month` one frame late. Null if the tier locks the month. */
   readonly calendar: ItemCalendar | null;
   setMonth(month: MonthIndex): void;
 }
@@ -54,6 +55,14 @@ export function useItemDetails(itemState: ItemState): ItemDetails {
     () => (hasItemStats ? getItemFigures(itemState) : null),
     [hasItemStats, itemState],
   );
+  const calendar = useMemo(
+    () =>
+      isMonthLocked
+        ? null
+        : buildItemCalendar(itemState, month, zone, firstWeekday),
+    [firstWeekday, isMonthLocked, itemState, month, zone],
+  );
+  const delayedCalendar = useDelayedValue(calendar);
   const [trend] = hasItemStats
     ? getSavingsTrends([itemState], getTrendEndMonth(month, currentMonth), zone)
     : [];
@@ -63,9 +72,7 @@ export function useItemDetails(itemState: ItemState): ItemDetails {
     bounds: getMonthBounds([itemState], currentMonth, zone),
     figures,
     trend,
-    calendar: isMonthLocked
-      ? null
-      : buildItemCalendar(itemState, month, zone, firstWeekday),
+    calendar: delayedCalendar,
     setMonth,
   };
 }

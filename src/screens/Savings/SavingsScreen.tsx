@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useDelayedValue } from '../../hooks/useDelayedValue';
 import type { RootScreenProps } from '../../navigation/types';
 import { selectMonthSavings } from '../../store/selectors/statsSelectors';
 import { CreditSections } from './components/CreditSections';
@@ -15,15 +16,18 @@ export function SavingsScreen({
   const savings = useAppSelector(state =>
     selectMonthSavings(state, route.params.month),
   );
+  const { month, credits } = useDelayedValue(savings);
   return (
     <Screen title={t('savings.title')} leading="back" isScrollable={false}>
       <CreditSections
-        month={savings.month}
-        credits={savings.credits}
+        month={month}
+        credits={credits}
         overview={
           <SavingsOverview
             savings={savings}
-            onChangeMonth={month => navigation.setParams({ month })}
+            onChangeMonth={newMonth =>
+              navigation.setParams({ month: newMonth })
+            }
           />
         }
       />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -16,7 +16,7 @@ interface CalendarGridProps {
 }
 
 /** A screen reader stops only on today and on days with a use. */
-export function CalendarGrid({ calendar }: CalendarGridProps): ReactElement {
+function CalendarGridView({ calendar }: CalendarGridProps): ReactElement {
   const { t } = useTranslation();
   const { formatCount, formatWeekday } = useFormatter();
   const today = useAppSelector(selectToday);
@@ -76,3 +76,5 @@ export function CalendarGrid({ calendar }: CalendarGridProps): ReactElement {
     </View>
   );
 }
+
+export const CalendarGrid = memo(CalendarGridView);

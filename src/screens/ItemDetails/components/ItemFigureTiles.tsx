@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureRow } from '../../../components/figures/FigureRow';
 import type { Figure } from '../../../components/figures/FigureTile';
@@ -12,7 +12,7 @@ interface ItemFigureTilesProps {
   readonly figures: ItemFigures;
 }
 
-export function ItemFigureTiles({
+function ItemFigureTilesView({
   figures: { saved, creditCount, streaks, usualWaitMs },
 }: ItemFigureTilesProps): ReactElement {
   const { t } = useTranslation();
@@ -50,3 +50,5 @@ export function ItemFigureTiles({
     </>
   );
 }
+
+export const ItemFigureTiles = memo(ItemFigureTilesView);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -24,7 +24,7 @@ interface StatusCardProps {
   readonly itemState: ItemState;
 }
 
-export function StatusCard({ itemState }: StatusCardProps): ReactElement {
+function StatusCardView({ itemState }: StatusCardProps): ReactElement {
   const { item, cooldownEndsAt, cooldownSeconds, costPerUse } = itemState;
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -102,3 +102,5 @@ export function StatusCard({ itemState }: StatusCardProps): ReactElement {
     </Card>
   );
 }
+
+export const StatusCard = memo(StatusCardView);

@@ -37,7 +37,6 @@ function EmojiGridList({
     <FlatList
       ref={listRef}
       data={entries}
-      keyExtractor={({ emoji }) => emoji}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
       numColumns={COLUMN_COUNT}

@@ -1,6 +1,7 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '../../../components/SearchField';
+import { useDelayedValue } from '../../../hooks/useDelayedValue';
 import { getGroupEmoji, type EmojiGroupId } from '../emoji/emojiCatalog';
 import { searchEmoji } from '../emoji/searchEmoji';
 import { EmojiGrid } from './EmojiGrid';
@@ -16,9 +17,11 @@ export function EmojiPicker({
   onSelect,
 }: EmojiPickerProps): ReactElement {
   const { t } = useTranslation();
-  const [groupId, setGroupId] = useState<EmojiGroupId>('suggested');
+  const [selectedGroupId, setSelectedGroupId] =
+    useState<EmojiGroupId>('suggested');
+  const groupId = useDelayedValue(selectedGroupId);
   const [queryText, setQueryText] = useState('');
-  const query = useDeferredValue(queryText.trim());
+  const query = useDelayedValue(queryText.trim());
   const isSearching = query !== '';
   const entries = useMemo(
     () => (query === '' ? getGroupEmoji(groupId) : searchEmoji(query)),
@@ -33,7 +36,10 @@ export function EmojiPicker({
         onChangeText={setQueryText}
       />
       {!isSearching && (
-        <EmojiGroupTabs selectedId={groupId} onSelect={setGroupId} />
+        <EmojiGroupTabs
+          selectedId={selectedGroupId}
+          onSelect={setSelectedGroupId}
+        />
       )}
       <EmojiGrid
         title={

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '../../../components/EmptyCard';
 import { LockedBlock } from '../../../components/LockedBlock';
@@ -39,6 +39,10 @@ export function CreditSections({
 }: CreditSectionsProps): ReactElement {
   const { t } = useTranslation();
   const { formatCount, formatMonth } = useFormatter();
+  const rows = useMemo(
+    () => (credits === null ? [] : createRows(credits)),
+    [credits],
+  );
   const title = t('savings.earned.title');
 
   return (
@@ -67,7 +71,7 @@ export function CreditSections({
           )}
         </>
       }
-      rows={credits === null ? [] : createRows(credits)}
+      rows={rows}
     />
   );
 }

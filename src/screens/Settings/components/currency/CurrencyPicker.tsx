@@ -1,10 +1,21 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { ListCell } from '../../../../components/ListCell';
 import { SearchField } from '../../../../components/SearchField';
+import { useDelayedValue } from '../../../../hooks/useDelayedValue';
 import { usePreferences } from '../../../../hooks/usePreferences';
 import { CurrencyOption } from './CurrencyOption';
 import { styles } from './CurrencyPicker.styles';
@@ -25,9 +36,26 @@ export function CurrencyPicker({
   const deviceCode = usePreferences().currency;
   const listRef = useRef<FlashListRef<Currency>>(null);
   const [query, setQuery] = useState('');
+  const delayedQuery = useDelayedValue(query);
   const matches = useMemo(
-    () => searchCurrencies(query, [selectedCode, deviceCode, ...COMMON_CODES]),
-    [query, selectedCode, deviceCode],
+    () =>
+      searchCurrencies(delayedQuery, [
+        selectedCode,
+        deviceCode,
+        ...COMMON_CODES,
+      ]),
+    [delayedQuery, selectedCode, deviceCode],
+  );
+
+  const renderOption = useCallback<ListRenderItem<Currency>>(
+    ({ item: currency }) => (
+      <CurrencyOption
+        currency={currency}
+        isSelected={currency.code === selectedCode}
+        onPress={() => onSelect(currency.code)}
+      />
+    ),
+    [onSelect, selectedCode],
   );
 
   function changeQuery(text: string): void {
@@ -72,13 +100,7 @@ export function CurrencyPicker({
                 {t('settings.currency.credit')}
               </AppText>
             }
-            renderItem={({ item: currency }) => (
-              <CurrencyOption
-                currency={currency}
-                isSelected={currency.code === selectedCode}
-                onPress={() => onSelect(currency.code)}
-              />
-            )}
+            renderItem={renderOption}
           />
         </View>
       )}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Emoji } from '../../../components/Emoji';
+import { rankByUseCount } from '../../../engine/ranking';
+import type { ItemSummary } from '../../../engine/summary';
+import { tokens } from '../../../theme';
+import { ComplianceBar } from './ComplianceBar';
+
+interface ItemBarsProps {
+  readonly items: readonly ItemSummary[];
+  readonly maxBarCount: number;
+}
+
+function ItemBarsView({ items, maxBarCount }: ItemBarsProps): ReactElement {
+  const navigation = useNavigation();
+  const shownItems = rankByUseCount(items).slice(0, maxBarCount);
+  return (
+    <View>
+      {shownItems.map(summary => {
+        const { id, name, emoji } = summary.state.item;
+        return (
+          <ComplianceBar
+            key={id}
+            label={name}
+            leading={<Emoji emoji={emoji} size={tokens.iconSize.sm} />}
+            counts={summary}
+            onPress={() => navigation.navigate('ItemDetails', { itemId: id })}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+export const ItemBars = memo(ItemBarsView);
