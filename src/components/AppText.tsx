@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { useTheme, type ColorName, type TextVariant } from '../theme';
-import { styles } from './AppText.styles';
+import type { ColorName, TextVariant } from '../theme';
+import { styles, useColorStyles } from './AppText.styles';
 
 /** Headings grow less than body text, as the system's own do. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -27,7 +27,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...textProps}
@@ -36,7 +36,7 @@ export function AppText({
         styles[variant],
         isCentered && styles.centered,
         isTabular && styles.tabular,
-        { color: colors[color] },
+        colorStyles[color],
         style,
       ]}
     />
