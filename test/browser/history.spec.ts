@@ -121,3 +121,20 @@ test('in a right-to-left layout a swipe to the right reveals Delete', async ({
 
   await expect(home.getButton('Undo')).toBeVisible();
 });
+
+test('History mounts its rows only as they near the viewport', async ({
+  app,
+  page,
+  stats,
+}) => {
+  await app.open({ sample: 'usual', tier: 'pro' });
+  await stats.openTab();
+  const heading = page.getByRole('heading', { name: 'History' });
+  await heading.waitFor();
+  await app.waitUntilIdle();
+  expect(await stats.getHistoryRows().count()).toBeLessThan(5);
+
+  await heading.scrollIntoViewIfNeeded();
+
+  await expect(stats.getHistoryRows().nth(4)).toBeAttached();
+});

@@ -192,6 +192,11 @@ export const SCREENS: View[] = [
     expectedText: 'could not open your records',
   },
   {
+    name: 'Corrupt storage',
+    launch: { ...FREE, corrupt: true },
+    expectedText: 'Your records are damaged',
+  },
+  {
     name: 'Storage from a newer version',
     steps: [relaunchWithNewerFormat],
     expectedText: 'Update Bide to continue',
