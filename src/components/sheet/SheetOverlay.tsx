@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStyles } from './SheetOverlay.styles';
@@ -25,17 +25,18 @@ export function SheetOverlay({
   const scrimStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const hasJustOpened = useHasJustChanged(isOpen, false);
 
+  // On Android, GestureHandlerRootView itself ignores `pointerEvents`.
   return (
-    <GestureHandlerRootView
-      style={[styles.root, (!isOpen || hasJustOpened) && styles.inert]}
-    >
-      <Animated.View
-        aria-hidden
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-        style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
-      />
-      {children}
+    <GestureHandlerRootView>
+      <View style={[styles.root, (!isOpen || hasJustOpened) && styles.inert]}>
+        <Animated.View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
+        />
+        {children}
+      </View>
     </GestureHandlerRootView>
   );
 }

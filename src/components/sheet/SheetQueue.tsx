@@ -26,7 +26,7 @@ export function SheetQueue({ children }: PropsWithChildren): ReactElement {
   return <SheetQueueContext value={queue}>{children}</SheetQueueContext>;
 }
 
-/** Joins the queue while it is mounted, and renders its children once it is first. */
+/** Enqueues itself while it is mounted, and renders its children once it is first. */
 export function SheetQueueEntry({
   children,
 }: PropsWithChildren): ReactElement | null {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
-/** True for the length of a double tap after `value` changes, or starts unlike `initialValue`. */
+/** True for `DOUBLE_TAP_INTERVAL_MS` after `value` changes, including from `initialValue`. */
 export function useHasJustChanged<Value>(
   value: Value,
   initialValue = value,
