@@ -13,25 +13,31 @@ import { styles } from './OverviewList.styles';
 /** About four rows beyond each edge. New rows render every mounted cell again. */
 const DRAW_DISTANCE = 250;
 
+/** `key` stays off `element`, which would otherwise remount when FlashList recycles its cell. */
+export interface OverviewRow {
+  readonly key: string;
+  readonly element: ReactElement;
+}
+
 interface OverviewListProps {
   /** A series of cards. */
   readonly overview: ReactNode;
   readonly heading: ReactNode;
-  /** Each needs a key. Only those near the viewport are mounted. */
-  readonly rows: readonly ReactElement[];
+  /** Only those near the viewport are mounted. */
+  readonly rows: readonly OverviewRow[];
   readonly footer?: ReactElement | null;
   onScrollBeginDrag?(): void;
 }
 
-function renderCell({ item }: ListRenderItemInfo<ReactElement>): ReactElement {
-  return item;
+function renderCell({ item }: ListRenderItemInfo<OverviewRow>): ReactElement {
+  return item.element;
 }
 
-function getCellKey({ key }: ReactElement): string {
-  return String(key);
+function getCellKey({ key }: OverviewRow): string {
+  return key;
 }
 
-function getCellType(_cell: ReactElement, index: number): string {
+function getCellType(_row: OverviewRow, index: number): string {
   return index === 0 ? 'header' : 'row';
 }
 
@@ -44,12 +50,12 @@ export function OverviewList({
   onScrollBeginDrag,
 }: OverviewListProps): ReactElement {
   const { isWide } = useLayout();
-  const listRef = useRef<FlashListRef<ReactElement>>(null);
+  const listRef = useRef<FlashListRef<OverviewRow>>(null);
   useScrollToTop(listRef);
 
-  // A cell, because FlashList mounts a screen of rows under a `ListHeaderComponent` of any height.
+  // A cell, because FlashList mounts a viewport of rows under a `ListHeaderComponent` of any height.
   const header = (
-    <View key="header" style={styles.header}>
+    <View style={styles.header}>
       {!isWide && overview}
       {heading}
     </View>
@@ -68,7 +74,7 @@ export function OverviewList({
       <View style={styles.column}>
         <FlashList
           ref={listRef}
-          data={[header, ...rows]}
+          data={[{ key: 'header', element: header }, ...rows]}
           CellRendererComponent={ListCell}
           renderItem={renderCell}
           keyExtractor={getCellKey}

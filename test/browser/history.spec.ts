@@ -87,6 +87,16 @@ test.describe('on the large sample', () => {
     expect(await stats.getHistoryRows().count()).toBeLessThan(40);
   });
 
+  test('a change of month reuses the mounted rows', async ({ app, stats }) => {
+    const row = (await stats.getHistoryRows().first().elementHandle())!;
+    const textBefore = await row.textContent();
+
+    await stats.stepBack();
+    await app.waitUntilIdle();
+
+    expect(await row.textContent()).not.toBe(textBefore);
+  });
+
   test('a recycled row does not inherit an open swipe', async ({
     home,
     page,

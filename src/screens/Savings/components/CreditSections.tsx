@@ -2,7 +2,10 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '../../../components/EmptyCard';
 import { LockedBlock } from '../../../components/LockedBlock';
-import { OverviewList } from '../../../components/OverviewList';
+import {
+  OverviewList,
+  type OverviewRow,
+} from '../../../components/OverviewList';
 import { SectionLabel } from '../../../components/SectionLabel';
 import type { MonthIndex } from '../../../engine/calendar';
 import type { CreditList } from '../../../engine/creditList';
@@ -18,17 +21,19 @@ interface CreditSectionsProps {
   readonly overview: ReactNode;
 }
 
-function createRows(credits: CreditList): ReactElement[] {
+function createRows(credits: CreditList): OverviewRow[] {
   return SECTIONS.flatMap(section =>
-    credits[section].map((entry, index, entries) => (
-      <CreditRow
-        key={entry.credit.id}
-        entry={entry}
-        section={section}
-        index={index}
-        sectionLength={entries.length}
-      />
-    )),
+    credits[section].map((entry, index, entries) => ({
+      key: entry.credit.id,
+      element: (
+        <CreditRow
+          entry={entry}
+          section={section}
+          index={index}
+          sectionLength={entries.length}
+        />
+      ),
+    })),
   );
 }
 

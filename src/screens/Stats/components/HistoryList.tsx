@@ -2,7 +2,10 @@ import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { CardSegment } from '../../../components/CardSegment';
-import { OverviewList } from '../../../components/OverviewList';
+import {
+  OverviewList,
+  type OverviewRow,
+} from '../../../components/OverviewList';
 import { useDeleteEntry } from '../../../hooks/useDeleteEntry';
 import type { MonthStats } from '../../../store/selectors/statsSelectors';
 import { HistoryHeading } from './HistoryHeading';
@@ -29,28 +32,30 @@ export function HistoryList({
 
   const rows = useMemo(
     () =>
-      (history ?? []).map((entry, index, entries) => (
-        <CardSegment
-          key={entry.log.id}
-          isFirst={index === 0}
-          isLast={index === entries.length - 1}
-        >
-          <SwipeToDelete
-            rowId={entry.log.id}
-            openRowRef={openRowRef}
-            onDelete={() => deleteEntry(entry)}
+      (history ?? []).map((entry, index, entries): OverviewRow => ({
+        key: entry.log.id,
+        element: (
+          <CardSegment
+            isFirst={index === 0}
+            isLast={index === entries.length - 1}
           >
-            {isRevealed => (
-              <HistoryRow
-                {...entry}
-                isCostInline={hasInlineCosts}
-                isDisabled={isRevealed}
-                onDelete={deleteEntry}
-              />
-            )}
-          </SwipeToDelete>
-        </CardSegment>
-      )),
+            <SwipeToDelete
+              rowId={entry.log.id}
+              openRowRef={openRowRef}
+              onDelete={() => deleteEntry(entry)}
+            >
+              {isRevealed => (
+                <HistoryRow
+                  {...entry}
+                  isCostInline={hasInlineCosts}
+                  isDisabled={isRevealed}
+                  onDelete={deleteEntry}
+                />
+              )}
+            </SwipeToDelete>
+          </CardSegment>
+        ),
+      })),
     [deleteEntry, hasInlineCosts, history],
   );
 

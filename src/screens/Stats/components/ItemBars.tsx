@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { useFlashListContext } from '@shopify/flash-list';
+import { memo, useLayoutEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Emoji } from '../../../components/Emoji';
 import { rankByUseCount } from '../../../engine/ranking';
@@ -15,6 +16,11 @@ interface ItemBarsProps {
 function ItemBarsView({ items, maxBarCount }: ItemBarsProps): ReactElement {
   const navigation = useNavigation();
   const shownItems = rankByUseCount(items).slice(0, maxBarCount);
+
+  // Moves the History rows in the frame in which this card's height changes.
+  const list = useFlashListContext();
+  useLayoutEffect(() => list?.layout(), [list, maxBarCount]);
+
   return (
     <View>
       {shownItems.map(summary => {

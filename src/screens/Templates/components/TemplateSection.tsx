@@ -1,3 +1,4 @@
+import { useMappingHelper } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CATEGORY_ICONS } from '../../../components/categoryIcons';
@@ -22,6 +23,7 @@ export function TemplateSection({
   const { t } = useTranslation();
   const currency = useActiveTabSelector(selectCurrency);
   const addTemplate = useAddTemplate();
+  const { getMappingKey } = useMappingHelper();
   return (
     <>
       <SectionLabel
@@ -29,9 +31,9 @@ export function TemplateSection({
         icon={CATEGORY_ICONS[category]}
       />
       <ListCard>
-        {getTemplates(category, currency).map(template => (
+        {getTemplates(category, currency).map((template, index) => (
           <TemplateRow
-            key={template.id}
+            key={getMappingKey(template.id, index)}
             template={template}
             currency={currency}
             onAdd={addTemplate}
