@@ -11,7 +11,6 @@ export const useStyles = createStyles(
     emptyMessage: { paddingHorizontal: spacing.xs },
     cell: {
       justifyContent: 'center',
-      width: `${100 / COLUMN_COUNT}%`,
       height: size.row,
       borderRadius: radius.card,
     },

@@ -1,16 +1,13 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Emoji } from '../../../components/Emoji';
+import { ListCell } from '../../../components/ListCell';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Touchable } from '../../../components/Touchable';
 import type { EmojiEntry } from '../emoji/emojiCatalog';
 import { COLUMN_COUNT, EMOJI_SIZE, useStyles } from './EmojiGrid.styles';
-
-/** Fills the sheet. The list then mounts half a screen more on each side. */
-const INITIAL_ROW_COUNT = 9;
-const WINDOW_SIZE = 2;
 
 interface EmojiGridProps {
   readonly title: string;
@@ -27,21 +24,20 @@ function EmojiGridList({
 }: EmojiGridProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const listRef = useRef<FlatList<EmojiEntry>>(null);
+  const listRef = useRef<FlashListRef<EmojiEntry>>(null);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToTop({ animated: false });
   }, [entries]);
 
-  // FlashList would fill the sheet in five passes, measuring after each.
   return (
-    <FlatList
+    <FlashList
       ref={listRef}
       data={entries}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={WINDOW_SIZE}
+      CellRendererComponent={ListCell}
       numColumns={COLUMN_COUNT}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={<SectionLabel label={title} />}
       ListHeaderComponentStyle={styles.header}
