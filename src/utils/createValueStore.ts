@@ -7,7 +7,7 @@ export interface ValueStore<Value> extends Subscribable {
 
 /**
  * For `useSyncExternalStore`. When a context's value changes, React searches the provider's
- * whole tree for readers, so a provider near the root passes a store instead.
+ * whole tree for consumers, so a provider near the root passes a store instead.
  */
 export function createValueStore<Value>(
   initialValue: Value,

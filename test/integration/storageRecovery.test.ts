@@ -194,7 +194,7 @@ describe('recovery from a corrupt root and mirror', () => {
     expect(storage.entries.get(key)).toContain('birthday');
   });
 
-  test('lets a backup bring the uses back', async () => {
+  test('lets a backup restore the uses', async () => {
     const backupText = await saveBackupText(app);
     await corruptAndRecover();
     await restoreBackupText(app, backupText);

@@ -115,7 +115,7 @@ describe('on Pro', () => {
     await pressButton(/Change plan/);
   });
 
-  test('the current plan is marked and not for sale', () => {
+  test('the current plan is marked and has no purchase button', () => {
     expect(screen.getByText('Current plan')).toBeOnTheScreen();
     expect(screen.queryByText('Buy Pro')).toBeNull();
   });
@@ -129,7 +129,7 @@ describe('on Pro', () => {
     );
   });
 
-  test('a scheduled downgrade is marked and not for sale', async () => {
+  test('a scheduled downgrade is marked and has no purchase button', async () => {
     await pressButton('Switch to Plus');
     await pressButton(/Change plan/);
 

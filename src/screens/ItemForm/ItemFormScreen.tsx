@@ -110,7 +110,10 @@ export function ItemFormScreen({
           formatHint={amount => t(`itemForm.cost.${costHintKey}`, { amount })}
         />
       </FormScrollView>
-      <DiscardGuard hasChanges={fields.hasChanges} isStored={form.isStored} />
+      <DiscardGuard
+        hasChanges={fields.hasChanges}
+        isCommitted={form.isCommitted}
+      />
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ interface ItemForm {
   readonly itemState: ItemState | undefined;
   readonly isDeletedElsewhere: boolean;
   /** True once the item is saved or deleted. */
-  isStored(): boolean;
+  isCommitted(): boolean;
   saveItem(input: ItemInput): void;
   removeItem(): void;
 }
@@ -32,7 +32,7 @@ export function useItemForm(itemId: string | undefined): ItemForm {
   const tryAddItem = useAddItem();
   const showNotice = useNotice();
   // A ref, because a second tap and the discard guard both read it before the next render.
-  const isStoredRef = useRef(false);
+  const isCommittedRef = useRef(false);
 
   const defaultCurrency = useAppSelector(selectCurrency);
   const itemState = useAppSelector(state =>
@@ -49,15 +49,15 @@ export function useItemForm(itemId: string | undefined): ItemForm {
     fields,
     itemState,
     isDeletedElsewhere: itemId !== undefined && itemState === undefined,
-    isStored: () => isStoredRef.current,
+    isCommitted: () => isCommittedRef.current,
     saveItem(input: ItemInput): void {
-      if (isStoredRef.current) {
+      if (isCommittedRef.current) {
         return;
       }
-      isStoredRef.current = itemState
+      isCommittedRef.current = itemState
         ? runCommand(editItem(itemState.item.id, input)).ok
         : tryAddItem(input);
-      if (isStoredRef.current) {
+      if (isCommittedRef.current) {
         navigation.goBack();
       }
     },
@@ -65,7 +65,7 @@ export function useItemForm(itemId: string | undefined): ItemForm {
       if (itemState && runCommand(deleteItem(itemState.item.id)).ok) {
         const { name } = itemState.item;
         showNotice({ message: t('itemForm.delete.done', { name }) });
-        isStoredRef.current = true;
+        isCommittedRef.current = true;
         navigation.popToTop();
       }
     },

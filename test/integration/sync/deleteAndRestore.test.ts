@@ -70,7 +70,7 @@ describe('a restore', () => {
     ['after', true],
     ['before', false],
   ])(
-    '%s Delete all data has synced brings everything back',
+    '%s Delete all data has synced restores every record',
     async (_order, isDeletionSynced) => {
       const { first, second, itemId, backupText } = await startPairWithBackup();
       await first.runCommand(deleteAllData());

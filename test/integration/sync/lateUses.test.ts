@@ -8,7 +8,7 @@ import {
 import { startSyncedPair, syncInOrder } from '../../support/sync/syncedApps';
 
 describe('a use that syncs while its item is deleted', () => {
-  it('keeps its note when an unsynced restore had revived the item', async () => {
+  it('keeps its note when an unsynced restore had undeleted the item', async () => {
     const { first, second, itemId } = await startSyncedPair();
     const backupText = await saveBackupText(first);
     await first.runCommand(deleteItem(itemId));

@@ -15,7 +15,7 @@ it('does not contact the cloud while storage is unreadable', async () => {
   expect(syncStore.calls).toEqual([]);
 });
 
-it('pulls back the logs of a corrupt stored page', async () => {
+it('re-downloads the logs of a corrupt stored page', async () => {
   const { first, itemId } = await startSyncedPair();
   const logId = await first.logUse(itemId);
   await syncInOrder(first, first);
@@ -26,7 +26,7 @@ it('pulls back the logs of a corrupt stored page', async () => {
   expect(first.getItemState(itemId).uses).toMatchObject([{ id: logId }]);
 });
 
-it('pulls back the logs after recovery from a corrupt root and mirror', async () => {
+it('re-downloads the logs after recovery from a corrupt root and mirror', async () => {
   const { first, itemId } = await startSyncedPair();
   const logId = await first.logUse(itemId);
   await syncInOrder(first);

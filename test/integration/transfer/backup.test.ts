@@ -130,7 +130,7 @@ describe('restoring a backup', () => {
     ]);
   });
 
-  it('brings back a deleted use with its note and reminders', async () => {
+  it('restores a deleted use with its note and reminders', async () => {
     const app = await startTestApp();
     const itemId = await app.addItem();
     const logId = await app.logUse(itemId, { note: 'birthday' });

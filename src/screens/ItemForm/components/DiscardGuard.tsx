@@ -9,20 +9,20 @@ import { DiscardDialog } from '../../../components/DiscardDialog';
 
 interface DiscardGuardProps {
   readonly hasChanges: boolean;
-  isStored(): boolean;
+  isCommitted(): boolean;
 }
 
 /** Holds any navigation action that would remove the screen until the user confirms it. */
 export function DiscardGuard({
   hasChanges,
-  isStored,
+  isCommitted,
 }: DiscardGuardProps): ReactElement {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
     null,
   );
   usePreventRemove(hasChanges, ({ data }) => {
-    if (isStored()) {
+    if (isCommitted()) {
       navigation.dispatch(data.action);
       return;
     }
