@@ -6,21 +6,13 @@ import type { AppTestOptions } from './test/browser/support/test';
 const port = process.env.PORT ?? '4173';
 const baseURL = `http://localhost:${port}`;
 const viteOptions = '--config dev/vite.config.mts --logLevel error';
-const launchOptions = { executablePath: findChromium() };
 
 export default defineConfig<AppTestOptions>({
   projects: [
     {
       name: 'tests',
       testDir: 'test/browser',
-      use: {
-        isPageShared: true,
-        launchOptions: {
-          ...launchOptions,
-          // A test ends before V8's optimizing compilers and GC threads repay their CPU time.
-          args: ['--js-flags=--no-maglev --no-turbofan --single-threaded-gc'],
-        },
-      },
+      use: { isPageShared: true },
     },
     { name: 'screenshots', testDir: 'test/screenshots' },
     {
@@ -33,7 +25,8 @@ export default defineConfig<AppTestOptions>({
   ],
   outputDir: `node_modules/.cache/bide/${port}/results`,
   fullyParallel: true,
-  workers: 2,
+  // Tests wait for frames and timers, so it takes three to keep two cores busy.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: process.env.CI !== undefined,
@@ -45,7 +38,7 @@ export default defineConfig<AppTestOptions>({
     timezoneId: START_TIME_ZONE,
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
-    launchOptions,
+    launchOptions: { executablePath: findChromium() },
   },
   webServer: {
     command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions}`,

@@ -20,6 +20,10 @@ export interface Device {
   /** Replaces the records and relaunches. */
   loadSample(name: SampleName): Promise<void>;
   relaunchApp(): void;
+  /** Closes the app and erases every fake's state. Only `installApp` works afterwards. */
+  uninstallApp(): Promise<void>;
+  /** Replaces `window.bide` with a new device for the query string `search`, without a page load. */
+  installApp(search: string): Promise<void>;
 }
 
 /** Also the `name` of each phone's iframe. An unframed app is the first phone. */

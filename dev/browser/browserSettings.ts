@@ -1,4 +1,5 @@
 import { DAYS_PER_WEEK } from '../../src/engine/timeUnits';
+import type { Unsubscribe } from '../../src/services/Subscribable';
 import type { Preferences } from '../../src/services/SystemPreferences';
 import type { BrowserServices } from './Device';
 
@@ -30,15 +31,19 @@ export function followBrowserSettings({
   clock,
   lifecycle,
   systemPreferences,
-}: BrowserServices): void {
+}: BrowserServices): Unsubscribe {
+  const controller = new AbortController();
+  const { signal } = controller;
   const updatePreferences = (): void =>
     systemPreferences.setPreferences(readPreferences());
-  reduceMotionQuery.addEventListener('change', updatePreferences);
-  window.addEventListener('languagechange', updatePreferences);
-  document.addEventListener('visibilitychange', () => {
+  const updateVisibility = (): void => {
     if (clock.getTimeZone().id !== readTimeZoneId()) {
       clock.setTimeZone(readTimeZoneId());
     }
     lifecycle.setForeground(!document.hidden);
-  });
+  };
+  reduceMotionQuery.addEventListener('change', updatePreferences, { signal });
+  window.addEventListener('languagechange', updatePreferences, { signal });
+  document.addEventListener('visibilitychange', updateVisibility, { signal });
+  return () => controller.abort();
 }

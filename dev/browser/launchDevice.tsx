@@ -1,10 +1,8 @@
-import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
+import { flushSync } from 'react-dom';
 import type { Root } from 'react-dom/client';
-import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
 import { ROOT_KEY, ROOT_MIRROR_KEY } from '../../src/database/keys';
 import { createRuntime } from '../../src/runtime/createRuntime';
-import { activateOnSpace } from './activateOnSpace';
 import { applyInitialState, installSample } from './applyInitialState';
 import { followBrowserSettings } from './browserSettings';
 import { setTheme } from './colorScheme';
@@ -15,17 +13,11 @@ import {
   type BrowserServices,
   type Device,
 } from './Device';
-import './device.css';
-import { ignoreNativeDriverWarning } from './ignoreNativeDriverWarning';
-import { orderFocusByPosition } from './focusOrder';
-import type { AddressParameters } from './parameters';
+import { parseParameters, type AddressParameters } from './parameters';
+import { erasePersistedState } from './persistence';
+import { preparePage } from './preparePage';
 import { RootView } from './RootView';
-import { ICON_FONT_FAMILY, setTextScale } from './textScale';
-
-async function loadIconFont(): Promise<void> {
-  const font = new FontFace(ICON_FONT_FAMILY, `url(${iconFontUrl})`);
-  document.fonts.add(await font.load());
-}
+import { setTextScale } from './textScale';
 
 function followFontScale({ systemPreferences }: BrowserServices): void {
   const applyFontScale = (): void =>
@@ -34,7 +26,8 @@ function followFontScale({ systemPreferences }: BrowserServices): void {
   systemPreferences.subscribe(applyFontScale);
 }
 
-function createDevice(services: BrowserServices): Device {
+function createDevice(root: Root, services: BrowserServices): Device {
+  const unfollowBrowserSettings = followBrowserSettings(services);
   const runtime = createRuntime(services);
   const relaunchApp = (): void => window.location.reload();
   return {
@@ -52,19 +45,28 @@ function createDevice(services: BrowserServices): Device {
       await installSample(services, name);
       relaunchApp();
     },
+    uninstallApp: async () => {
+      flushSync(() => root.render(null));
+      runtime.stop();
+      unfollowBrowserSettings();
+      await erasePersistedState();
+    },
+    installApp: async search => {
+      window.history.replaceState(null, '', search);
+      const parameters = parseParameters(search);
+      setTheme(parameters.theme);
+      await launchApp(root, parameters);
+    },
   };
 }
 
 /** The browser's counterpart of index.ts: builds the services, starts the runtime and renders. */
-export async function launchDevice(
+async function launchApp(
   root: Root,
   parameters: AddressParameters,
 ): Promise<void> {
   const deviceId = window.frameElement?.getAttribute('name') ?? FIRST_DEVICE_ID;
-  const [services] = await Promise.all([
-    createBrowserServices(deviceId, parameters),
-    loadIconFont(),
-  ]);
+  const services = await createBrowserServices(deviceId, parameters);
   await applyInitialState(deviceId, services, parameters);
   if (parameters.unreadable) {
     services.storage.failReads(1);
@@ -73,15 +75,9 @@ export async function launchDevice(
     services.storage.setString(ROOT_KEY, '{');
     services.storage.setString(ROOT_MIRROR_KEY, '{');
   }
-  followBrowserSettings(services);
   followFontScale(services);
-  document.addEventListener('keydown', activateOnSpace);
-  // On by default only on phones. Without it, hidden tabs stay in the focus order.
-  enableScreens();
-  orderFocusByPosition();
-  ignoreNativeDriverWarning();
 
-  const device = createDevice(services);
+  const device = createDevice(root, services);
   const startup = device.runtime.start();
   root.render(
     <RootView systemPreferences={services.systemPreferences}>
@@ -91,4 +87,12 @@ export async function launchDevice(
   await startup;
   window.bide = device;
   window.frameElement?.dispatchEvent(new Event(DEVICE_LAUNCH_EVENT));
+}
+
+export async function launchDevice(
+  root: Root,
+  parameters: AddressParameters,
+): Promise<void> {
+  await preparePage();
+  await launchApp(root, parameters);
 }

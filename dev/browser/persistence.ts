@@ -1,4 +1,5 @@
 import { createStore, get, promisifyRequest } from 'idb-keyval';
+import type { Unsubscribe } from '../../src/services/Subscribable';
 import { FakeCloud } from '../fakes/FakeCloud';
 import { FakeStorage } from '../fakes/FakeStorage';
 import type { StatefulFake } from '../fakes/StatefulFake';
@@ -8,6 +9,8 @@ const withStore = createStore('bide-preview', 'state');
 
 /** A value of undefined deletes the key. */
 const queuedWrites = new Map<string, unknown>();
+
+const subscriptions: Unsubscribe[] = [];
 
 function getPrefixRange(prefix: string): IDBKeyRange {
   return IDBKeyRange.bound(prefix, `${prefix}\uffff`);
@@ -45,6 +48,13 @@ export function deleteValues(prefix: string): Promise<void> {
   );
 }
 
+/** Also stops saving, so that a late change of a fake cannot reach the next device. */
+export function erasePersistedState(): Promise<void> {
+  subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
+  queuedWrites.clear();
+  return deleteValues('');
+}
+
 /** Restores the state of `fake` from `key`, and saves each later change. */
 export async function persistFake<State extends object>(
   key: string,
@@ -54,7 +64,7 @@ export async function persistFake<State extends object>(
   if (savedState !== undefined) {
     fake.setState(savedState);
   }
-  fake.subscribeToState(() => writeValue(key, fake.state));
+  subscriptions.push(fake.subscribeToState(() => writeValue(key, fake.state)));
 }
 
 export async function openCloud(): Promise<FakeCloud> {
@@ -69,9 +79,11 @@ export async function openStorage(prefix: string): Promise<FakeStorage> {
     promisifyRequest<[string, string][]>(store.getAll(range)),
   );
   const storage = new FakeStorage(entries);
-  storage.subscribe(key => {
-    const value = storage.entries.get(key);
-    writeValue(prefix + key, value === undefined ? undefined : [key, value]);
-  });
+  subscriptions.push(
+    storage.subscribe(key => {
+      const value = storage.entries.get(key);
+      writeValue(prefix + key, value === undefined ? undefined : [key, value]);
+    }),
+  );
   return storage;
 }

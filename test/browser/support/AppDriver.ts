@@ -15,6 +15,7 @@ export type OpenOptions = Partial<AddressParameters>;
 /** Opens the app in a page and controls its fakes. */
 export class AppDriver {
   private readonly page: Page;
+  private openedMode: 'bare' | 'preview' | null = null;
 
   constructor(page: Page) {
     this.page = page;
@@ -31,8 +32,27 @@ export class AppDriver {
     const entries = Object.entries(parameters)
       .filter(([, value]) => value !== undefined)
       .map(([name, value]) => [name, String(value)]);
-    await this.page.goto(`/?${new URLSearchParams(entries)}`);
-    await this.waitForLaunch();
+    const search = `?${new URLSearchParams(entries)}`;
+    if (
+      this.openedMode === null &&
+      parameters.bare &&
+      (await this.hasDevice())
+    ) {
+      await this.page.evaluate(value => window.bide.installApp(value), search);
+    } else {
+      await this.page.goto(`/${search}`);
+      await this.waitForLaunch();
+    }
+    this.openedMode = parameters.bare ? 'bare' : 'preview';
+  }
+
+  /** Leaves the bundle loaded for the next test. Returns false unless this driver opened the bare app. */
+  async tryUninstallApp() {
+    const canUninstall = this.openedMode === 'bare' && (await this.hasDevice());
+    if (canUninstall) {
+      await this.page.evaluate(() => window.bide.uninstallApp());
+    }
+    return canUninstall;
   }
 
   /** Kills the app and starts it again on the same device. */
@@ -110,6 +130,10 @@ export class AppDriver {
       throw new Error(`The page has no iframe with name=${name}`);
     }
     return frame;
+  }
+
+  private hasDevice() {
+    return this.page.evaluate(() => window.bide !== undefined);
   }
 
   private async waitForLaunch() {

@@ -11,7 +11,7 @@ import { AppDriver } from './AppDriver';
 export interface AppTestOptions {
   /**
    * Reuses one page per worker, because a new one costs more CPU time than most tests.
-   * Only storage, the viewport and reduced motion are reset. Turn it off for a test that
+   * Only the app, its fakes, the viewport and reduced motion are reset. Turn it off for a test that
    * changes anything else, such as the locale or `page.clock`.
    */
   isPageShared: boolean;
@@ -22,10 +22,9 @@ async function openPage(browser: Browser) {
   return context.newPage();
 }
 
-/** Closes the app and erases its device, so that the next launch is a fresh install. */
+/** Unloads the page and erases its storage, so that the next launch is a fresh install. */
 async function resetPage(page: Page, origin: string) {
   await page.goto('about:blank');
-  await page.mouse.move(0, 0);
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Storage.clearDataForOrigin', {
     origin,
@@ -42,7 +41,7 @@ export const test = baseTest.extend<
   isPageShared: [false, { option: true }],
   pageCache: [{}, { scope: 'worker' }],
   page: async (
-    { baseURL, browser, isPageShared, pageCache, reducedMotion, viewport },
+    { browser, isPageShared, pageCache, reducedMotion, viewport },
     provide,
   ) => {
     if (!isPageShared) {
@@ -55,11 +54,20 @@ export const test = baseTest.extend<
     const { page } = pageCache;
     await page.setViewportSize(viewport!);
     await page.emulateMedia({ reducedMotion });
+    await page.mouse.move(0, 0);
     await provide(page);
-    await resetPage(page, baseURL!);
   },
   context: ({ page }, provide) => provide(page.context()),
-  app: ({ page }, provide) => provide(new AppDriver(page)),
+  app: [
+    async ({ baseURL, page }, provide) => {
+      const app = new AppDriver(page);
+      await provide(app);
+      if (!(await app.tryUninstallApp())) {
+        await resetPage(page, baseURL!);
+      }
+    },
+    { auto: true },
+  ],
   pageErrors: [
     async ({ context }, provide) => {
       const errors: string[] = [];
