@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import type { MonthIndex } from '../../engine/calendar';
 import type { Money } from '../../engine/records';
 import type { Sections } from '../../engine/sections';
@@ -6,6 +5,7 @@ import { getComplianceRate } from '../../engine/summary';
 import { orderTotals, putCurrencyFirst } from '../../engine/totals';
 import type { WatchTap } from '../../engine/watch/messages';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useDelayedValue } from '../../hooks/useDelayedValue';
 import { useLayout } from '../../hooks/useLayout';
 import { createAppSelector } from '../../store/selectors/createAppSelector';
 import {
@@ -66,14 +66,12 @@ const selectHome = createAppSelector(
 );
 
 /**
- * Lags by one render, so that a sheet starts to close before the rows move. A row that
+ * Lags by one frame, so that a sheet starts to close before the rows move. A row that
  * mounts, as a first item or in another column, must be there when the focus returns to it.
  */
 export function useHome(): Home {
   const { isWide } = useLayout();
   const home = useAppSelector(selectHome);
-  const deferredHome = useDeferredValue(home);
-  return isWide || home.hasItems !== deferredHome.hasItems
-    ? home
-    : deferredHome;
+  const delayedHome = useDelayedValue(home);
+  return isWide || home.hasItems !== delayedHome.hasItems ? home : delayedHome;
 }
