@@ -30,6 +30,7 @@ const [, assetTransformer] = Object.entries(reactNativePreset.transform).find(
 module.exports = {
   maxWorkers: 2,
   testTimeout: 120_000,
+  testSequencer: '<rootDir>/test/support/TestSequencer.js',
   projects: [
     {
       displayName: 'node',
