@@ -1,3 +1,4 @@
+import type { ItemInput } from '../../src/engine/records';
 import type { Reminder } from '../../src/engine/reminder';
 import type { Runtime } from '../../src/runtime/createRuntime';
 import type { Services } from '../../src/services/Services';
@@ -15,6 +16,7 @@ export interface Device {
   readonly runtime: Runtime;
   /** The pending reminders, soonest first. */
   reminders(): Pick<Reminder, 'itemId' | 'kind' | 'fireAt'>[];
+  addItem(input: ItemInput): void;
   advanceTime(durationMs: number): void;
   setTheme(theme: ThemeName): void;
   /** Replaces the records and relaunches. */

@@ -3,6 +3,7 @@ import type { Root } from 'react-dom/client';
 import { App } from '../../App';
 import { ROOT_KEY, ROOT_MIRROR_KEY } from '../../src/database/keys';
 import { createRuntime } from '../../src/runtime/createRuntime';
+import { addItem } from '../../src/store/commands/itemCommands';
 import { applyInitialState, installSample } from './applyInitialState';
 import { followBrowserSettings } from './browserSettings';
 import { setTheme } from './colorScheme';
@@ -39,6 +40,7 @@ function createDevice(root: Root, services: BrowserServices): Device {
       services.reminders
         .getPending()
         .map(({ itemId, kind, fireAt }) => ({ itemId, kind, fireAt })),
+    addItem: input => runtime.store.dispatch(addItem(input)),
     advanceTime: durationMs => services.clock.advanceTime(durationMs),
     loadSample: async name => {
       runtime.stop();

@@ -1,13 +1,13 @@
 import { START_TIME } from '../../dev/fakes/FakeClock';
 import { MS_PER_DAY } from '../../src/engine/timeUnits';
-import { addItem } from './support/addItem';
+import { storeTakeout } from './support/addItem';
 import { test } from './support/StatsPage';
 import { expect } from './support/test';
 
 test.describe('with a use on day 0 and a break on day 5', () => {
   test.beforeEach(async ({ app, home, page, stats }) => {
     await app.open();
-    await addItem(page);
+    await storeTakeout(page);
     await home.logKeptUse();
     await app.advanceTime(5 * MS_PER_DAY);
     await home.openBreakDetails();

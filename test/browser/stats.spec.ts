@@ -1,5 +1,5 @@
 import { MS_PER_DAY } from '../../src/engine/timeUnits';
-import { addItem } from './support/addItem';
+import { addItem, storeTakeout } from './support/addItem';
 import { test } from './support/StatsPage';
 import { expect } from './support/test';
 
@@ -10,7 +10,7 @@ test('a month with a credit and no uses shows its savings and no rate', async ({
   stats,
 }) => {
   await app.open({ now: Date.parse('2027-01-30T15:00Z') });
-  await addItem(page);
+  await storeTakeout(page);
   await home.logKeptUse();
   await app.advanceTime(8 * MS_PER_DAY);
 
@@ -28,7 +28,7 @@ test('travel from New York to Tokyo moves a use into February', async ({
   stats,
 }) => {
   await app.open({ now: Date.parse('2027-01-31T20:00Z') });
-  await addItem(page);
+  await storeTakeout(page);
   await home.logKeptUse();
   await stats.openTab();
   await expect(stats.getHistoryRows()).toContainText('Today 3:00 PM');
@@ -51,7 +51,7 @@ test('two currencies get two totals and two charts', async ({
   stats,
 }) => {
   await app.open();
-  await addItem(page);
+  await storeTakeout(page);
   await home.logKeptUse();
   await settings.openTab();
   await settings.selectCurrency('jpy');
@@ -78,7 +78,7 @@ test('Savings accounts for what was saved, spent and is on the way', async ({
   stats,
 }) => {
   await app.open({ now: Date.parse('2027-01-04T15:00Z') });
-  await addItem(page);
+  await storeTakeout(page);
   await home.logKeptUse();
   await app.advanceTime(8 * MS_PER_DAY);
   await home.logKeptUse();

@@ -1,12 +1,12 @@
 import { START_TIME } from '../../dev/fakes/FakeClock';
 import { MS_PER_DAY } from '../../src/engine/timeUnits';
-import { addItem } from './support/addItem';
+import { storeTakeout } from './support/addItem';
 import { test } from './support/HomePage';
 import { expect } from './support/test';
 
 test.beforeEach(async ({ app, page }) => {
   await app.open();
-  await addItem(page);
+  await storeTakeout(page);
 });
 
 test.describe('a Ready item', () => {

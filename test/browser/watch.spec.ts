@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { START_TIME } from '../../dev/fakes/FakeClock';
 import { MS_PER_DAY, MS_PER_SECOND } from '../../src/engine/timeUnits';
-import { addItem } from './support/addItem';
+import { storeTakeout } from './support/addItem';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/test';
 
@@ -9,7 +9,7 @@ test.use({ viewport: { width: 1440, height: 900 } });
 
 test.beforeEach(async ({ app }) => {
   await app.open({ bare: false, tier: 'pro', notifications: 'granted' });
-  await addItem(app.getPhoneFrame(1));
+  await storeTakeout(app.getPhoneFrame(1));
 });
 
 function getWatch(page: Page) {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MS_PER_HOUR } from '../../src/engine/timeUnits';
-import { addItem } from './support/addItem';
+import { storeTakeout } from './support/addItem';
 import { expect, test } from './support/test';
 
 test.use({ viewport: { width: 1440, height: 900 } });
@@ -33,7 +33,7 @@ test('a widget follows the tier and the items', async ({ app, page }) => {
   await app.evaluateServices(({ billing }) => billing.setTier('plus'));
   await expect(getWidget(page, 'Small')).toContainText('No cooldowns yet');
 
-  await addItem(app.getPhoneFrame(1));
+  await storeTakeout(app.getPhoneFrame(1));
   await expect(getWidget(page, 'Small')).toContainText('Nothing is cooling');
 });
 
