@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
-import { Emitter } from './Emitter';
+import { Emitter } from '../../src/utils/Emitter';
 
 /** `drop` keeps the old value and `truncate` stores half of the new one; neither throws. */
 export type WriteFailureMode = 'throw' | 'drop' | 'truncate';

@@ -4,7 +4,7 @@ import type {
   WatchLink,
   WatchStatus,
 } from '../../src/services/WatchLink';
-import { Emitter } from './Emitter';
+import { Emitter } from '../../src/utils/Emitter';
 import { StatefulFake } from './StatefulFake';
 
 interface WatchLinkState {

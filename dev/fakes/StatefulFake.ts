@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../../src/services/Subscribable';
-import { Emitter } from './Emitter';
+import { Emitter } from '../../src/utils/Emitter';
 
 /**
  * A fake whose state is one immutable, cloneable value, which the preview renders

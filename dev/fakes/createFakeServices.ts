@@ -1,6 +1,6 @@
 import type { Services } from '../../src/services/Services';
+import { Emitter } from '../../src/utils/Emitter';
 import { createIdGenerator } from './createIdGenerator';
-import { Emitter } from './Emitter';
 import { FakeBilling } from './FakeBilling';
 import { FakeClock } from './FakeClock';
 import { FakeFiles } from './FakeFiles';

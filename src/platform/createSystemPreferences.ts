@@ -13,28 +13,25 @@ import type {
   Preferences,
   SystemPreferences,
 } from '../services/SystemPreferences';
+import { Emitter } from '../utils/Emitter';
 import NativeClock from './specs/NativeClock';
 
 const DEFAULT_LOCALE = 'en-US';
 const DEFAULT_CURRENCY = 'USD';
 
 export function createSystemPreferences(): SystemPreferences {
-  const listeners = new Set<() => void>();
+  const changes = new Emitter();
   let isScreenReaderEnabled = false;
   let isReduceMotionEnabled = false;
 
-  function notifyListeners(): void {
-    listeners.forEach(listener => listener());
-  }
-
   function setScreenReaderEnabled(isEnabled: boolean): void {
     isScreenReaderEnabled = isEnabled;
-    notifyListeners();
+    changes.notifyListeners();
   }
 
   function setReduceMotionEnabled(isEnabled: boolean): void {
     isReduceMotionEnabled = isEnabled;
-    notifyListeners();
+    changes.notifyListeners();
   }
 
   function getPreferences(): Preferences {
@@ -60,13 +57,10 @@ export function createSystemPreferences(): SystemPreferences {
     'reduceMotionChanged',
     setReduceMotionEnabled,
   );
-  Dimensions.addEventListener('change', notifyListeners);
+  Dimensions.addEventListener('change', () => changes.notifyListeners());
 
   return {
     getPreferences,
-    subscribe: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listener => changes.subscribe(listener),
   };
 }

@@ -1,4 +1,5 @@
 import type { Subscribable } from '../services/Subscribable';
+import { Emitter } from './Emitter';
 
 export interface ValueStore<Value> extends Subscribable {
   getValue(): Value;
@@ -12,17 +13,14 @@ export interface ValueStore<Value> extends Subscribable {
 export function createValueStore<Value>(
   initialValue: Value,
 ): ValueStore<Value> {
-  const listeners = new Set<() => void>();
+  const changes = new Emitter();
   let currentValue = initialValue;
   return {
     getValue: () => currentValue,
     setValue: value => {
       currentValue = value;
-      listeners.forEach(listener => listener());
+      changes.notifyListeners();
     },
-    subscribe: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listener => changes.subscribe(listener),
   };
 }

@@ -1,5 +1,4 @@
 import type { EventSubscription } from 'react-native';
-import { Emitter } from '../../dev/fakes/Emitter';
 import type { PaidTier } from '../../src/engine/tiers';
 import type {
   Spec,
@@ -7,6 +6,7 @@ import type {
   StoreKitTransaction,
 } from '../../src/platform/specs/NativeStoreKitIOS';
 import { PRODUCT_IDS } from '../../src/services/Billing';
+import { Emitter } from '../../src/utils/Emitter';
 
 type Method = Exclude<keyof Spec, 'getConstants' | 'onSubscriptionChange'>;
 

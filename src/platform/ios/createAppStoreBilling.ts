@@ -7,7 +7,7 @@ import type {
   PurchaseResult,
 } from '../../services/Billing';
 import { BillingError, PRODUCT_IDS } from '../../services/Billing';
-import type { Unsubscribe } from '../../services/Subscribable';
+import { Emitter } from '../../utils/Emitter';
 import { readNativeFailure } from '../nativeFailure';
 import type { Spec, StoreKitTransaction } from '../specs/NativeStoreKitIOS';
 import { findHighestEntitlement } from './findHighestEntitlement';
@@ -22,7 +22,7 @@ const PERMANENT_ERROR_CODES: Readonly<
 };
 
 export function createAppStoreBilling(nativeModule: Spec): Billing {
-  const listeners = new Set<() => void>();
+  const changes = new Emitter();
 
   async function getProducts(): Promise<readonly Product[]> {
     const products = await nativeModule.getProducts(Object.values(PRODUCT_IDS));
@@ -106,24 +106,13 @@ export function createAppStoreBilling(nativeModule: Spec): Billing {
     return findActiveEntitlement();
   }
 
-  function notifyListeners(): void {
-    listeners.forEach(listener => listener());
-  }
-
   async function openSubscriptionManagement(): Promise<void> {
     await nativeModule.showManageSubscriptions();
     // A downgrade or cancellation creates no transaction, and does not always emit a status.
-    notifyListeners();
+    changes.notifyListeners();
   }
 
-  function subscribe(listener: () => void): Unsubscribe {
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
-  }
-
-  nativeModule.onSubscriptionChange(notifyListeners);
+  nativeModule.onSubscriptionChange(() => changes.notifyListeners());
 
   return {
     getProducts: () => getProducts().catch(throwBillingError),
@@ -132,7 +121,7 @@ export function createAppStoreBilling(nativeModule: Spec): Billing {
     getEntitlement: () => getEntitlement().catch(throwBillingError),
     openSubscriptionManagement: () =>
       openSubscriptionManagement().catch(throwBillingError),
-    subscribe,
+    subscribe: listener => changes.subscribe(listener),
   };
 }
 

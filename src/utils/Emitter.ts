@@ -1,7 +1,4 @@
-import type {
-  Subscribable,
-  Unsubscribe,
-} from '../../src/services/Subscribable';
+import type { Subscribable, Unsubscribe } from '../services/Subscribable';
 
 export class Emitter<Event = void> implements Subscribable {
   private readonly listeners = new Set<(event: Event) => void>();
