@@ -41,7 +41,6 @@ export function StatsScreen(): ReactElement {
         overview={
           <>
             <MonthTotals month={month} summary={summary} />
-
             <MonthCharts stats={delayedStats} onSelectMonth={setMonth} />
           </>
         }

@@ -3,19 +3,21 @@ import { useFlashListContext } from '@shopify/flash-list';
 import { memo, useLayoutEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Emoji } from '../../../components/Emoji';
-import { rankByUseCount } from '../../../engine/ranking';
 import type { ItemSummary } from '../../../engine/summary';
 import { tokens } from '../../../theme';
 import { ComplianceBar } from './ComplianceBar';
 
 interface ItemBarsProps {
-  readonly items: readonly ItemSummary[];
+  readonly rankedItems: readonly ItemSummary[];
   readonly maxBarCount: number;
 }
 
-function ItemBarsView({ items, maxBarCount }: ItemBarsProps): ReactElement {
+function ItemBarsView({
+  rankedItems,
+  maxBarCount,
+}: ItemBarsProps): ReactElement {
   const navigation = useNavigation();
-  const shownItems = rankByUseCount(items).slice(0, maxBarCount);
+  const shownItems = rankedItems.slice(0, maxBarCount);
 
   // Moves the History rows in the frame in which this card's height changes.
   const list = useFlashListContext();

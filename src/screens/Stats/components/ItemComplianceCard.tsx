@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -20,6 +20,7 @@ export function ItemComplianceCard({
   items,
 }: ItemComplianceCardProps): ReactElement {
   const { t } = useTranslation();
+  const rankedItems = useMemo(() => rankByUseCount(items), [items]);
   const [isExpanded, setIsExpanded] = useState(false);
   const maxBarCount = useDelayedValue(
     isExpanded ? Infinity : COLLAPSED_BAR_COUNT,
@@ -36,16 +37,15 @@ export function ItemComplianceCard({
     );
   }
 
-  const barCount = rankByUseCount(items).length;
   return (
     <Card title={title}>
-      <ItemBars items={items} maxBarCount={maxBarCount} />
-      {barCount > COLLAPSED_BAR_COUNT && (
+      <ItemBars rankedItems={rankedItems} maxBarCount={maxBarCount} />
+      {rankedItems.length > COLLAPSED_BAR_COUNT && (
         <Button
           label={
             isExpanded
               ? t('stats.byItem.showFewer')
-              : t('stats.byItem.showAll', { count: barCount })
+              : t('stats.byItem.showAll', { count: rankedItems.length })
           }
           icon={isExpanded ? 'chevron-up' : 'chevron-down'}
           variant="text"
