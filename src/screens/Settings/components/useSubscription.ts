@@ -44,19 +44,13 @@ export function useSubscription(): Subscription {
     if (status.kind === 'unverified') {
       return t('settings.subscription.status.unverified');
     }
-    if (status.kind === 'changing') {
-      const tier = t(`common.tiers.${status.nextTier}`);
-      return status.periodEnd === null
-        ? t('settings.subscription.status.changing.undated', { tier })
-        : t('settings.subscription.status.changing.dated', {
-            tier,
-            date: formatFullDate(status.periodEnd),
-          });
-    }
+    const tier = t(
+      `common.tiers.${status.kind === 'changing' ? status.nextTier : status.tier}`,
+    );
     const key = `settings.subscription.status.${status.kind}` as const;
     return status.periodEnd === null
-      ? t(`${key}.undated`)
-      : t(`${key}.dated`, { date: formatFullDate(status.periodEnd) });
+      ? t(`${key}.undated`, { tier })
+      : t(`${key}.dated`, { tier, date: formatFullDate(status.periodEnd) });
   }
 
   return {
