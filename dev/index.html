@@ -6,7 +6,8 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
-    <link rel="icon" href="./mark.svg" />
+    <!-- Inline, because Chromium fetches the icon again whenever the address changes, also offline. -->
+    <link rel="icon" href="./mark.svg?inline" />
     <title>Bide</title>
   </head>
   <body>
