@@ -24,7 +24,8 @@ import {
   selectItemCount,
   selectSections,
 } from '../../src/store/selectors/itemSelectors';
-import { startTestApp, TAKEOUT, type TestApp } from '../support/TestApp';
+import { TAKEOUT } from '../support/takeout';
+import { startTestApp, type TestApp } from '../support/TestApp';
 
 const WEEK_END = START_TIME + 7 * MS_PER_DAY;
 

@@ -27,7 +27,8 @@ import {
 import { receiveWatchMessages } from '../../src/store/commands/watchCommands';
 import { selectData } from '../../src/store/selectors/dataSelectors';
 import type { Command } from '../../src/store/types';
-import { startTestApp, TAKEOUT } from '../support/TestApp';
+import { TAKEOUT } from '../support/takeout';
+import { startTestApp } from '../support/TestApp';
 
 const SAMPLE_OPTIONS = {
   itemCount: 2,

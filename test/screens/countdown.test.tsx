@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { FakeClock, START_TIME } from '../../dev/fakes/FakeClock';
-import * as appTextModule from '../../src/components/AppText';
 import * as gaugeModule from '../../src/components/Gauge';
 import {
   MS_PER_MINUTE,
@@ -9,8 +8,8 @@ import {
 } from '../../src/engine/timeUnits';
 import { startTestApp } from '../support/TestApp';
 import { advanceTimers, pressButton, renderApp } from './support/renderApp';
+import { getRenderedTexts, textRenders } from './support/textRenders';
 
-const textRenders = jest.spyOn(appTextModule, 'AppText');
 const gaugeRenders = jest.spyOn(gaugeModule, 'Gauge');
 
 beforeEach(() => jest.useFakeTimers({ now: START_TIME }));
@@ -28,10 +27,6 @@ async function renderCoolingItems() {
   await advanceTimers(30 * MS_PER_SECOND);
   jest.clearAllMocks();
   return app;
-}
-
-function getRenderedTexts() {
-  return textRenders.mock.calls.map(([props]) => props.children);
 }
 
 test('a tick renders only the row whose time changes', async () => {

@@ -1,14 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakeSystemPreferences } from '../../dev/fakes/FakeSystemPreferences';
-import * as appTextModule from '../../src/components/AppText';
 import { startTestApp } from '../support/TestApp';
 import { pressButton, pressTab, renderApp } from './support/renderApp';
-
-const textRenders = jest.spyOn(appTextModule, 'AppText');
-
-function getRenderedTexts() {
-  return textRenders.mock.calls.map(([props]) => props.children);
-}
+import { getRenderedTexts, textRenders } from './support/textRenders';
 
 async function renderHome({ isScreenReaderEnabled = false } = {}) {
   const app = await startTestApp({

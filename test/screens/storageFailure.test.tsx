@@ -1,14 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
+import { corruptRoots } from '../../dev/fakes/corruptRoots';
 import type { FakeStorage } from '../../dev/fakes/FakeStorage';
-import { ROOT_KEY, ROOT_MIRROR_KEY } from '../../src/database/keys';
 import { startTestApp } from '../support/TestApp';
 import { pressButton } from './support/renderApp';
-
-function corruptRoots(storage: FakeStorage) {
-  storage.setString(ROOT_KEY, '{');
-  storage.setString(ROOT_MIRROR_KEY, '{');
-}
 
 async function renderAfterFault(injectFault: (storage: FakeStorage) => void) {
   const app = await startTestApp();

@@ -4,7 +4,6 @@ import {
 } from '../../dev/fakes/createFakeServices';
 import type { ItemInput } from '../../src/engine/records';
 import { getComplianceRate } from '../../src/engine/summary';
-import { SECONDS_PER_DAY } from '../../src/engine/timeUnits';
 import type { Runtime } from '../../src/runtime/createRuntime';
 import { addItem } from '../../src/store/commands/itemCommands';
 import {
@@ -15,14 +14,7 @@ import { selectItemState } from '../../src/store/selectors/itemSelectors';
 import { selectCurrentMonthSummary } from '../../src/store/selectors/summarySelectors';
 import type { Command } from '../../src/store/types';
 import { createKillableRuntime } from './createKillableRuntime';
-
-export const TAKEOUT: ItemInput = {
-  name: 'Takeout',
-  emoji: '🍜',
-  category: 'food',
-  cooldownSeconds: 7 * SECONDS_PER_DAY,
-  costPerUse: 2500,
-};
+import { TAKEOUT } from './takeout';
 
 const runningApps = new Set<TestApp>();
 

@@ -3,7 +3,7 @@ import { createItemLedger } from '../../src/engine/itemChanges';
 import { applyUse } from '../../src/engine/logChanges';
 import type { ItemInput } from '../../src/engine/records';
 import { replayLedger } from '../../src/engine/replay';
-import { TAKEOUT } from './TestApp';
+import { TAKEOUT } from './takeout';
 
 export const JANUARY_2027 = 2027 * 12;
 

@@ -1,5 +1,5 @@
 import { expect, type Frame, type Page } from '@playwright/test';
-import { SECONDS_PER_DAY } from '../../../src/engine/timeUnits';
+import { TAKEOUT } from '../../support/takeout';
 
 interface ItemOptions {
   name?: string;
@@ -47,11 +47,5 @@ export async function addItem(page: Page | Frame, options?: ItemOptions) {
 
 /** Like `addItem` with its defaults, but skips the form, for tests that only need it to exist. */
 export async function storeTakeout(page: Page | Frame) {
-  await page.evaluate(input => window.bide.addItem(input), {
-    name: 'Takeout',
-    emoji: '🍜',
-    category: 'food',
-    cooldownSeconds: 7 * SECONDS_PER_DAY,
-    costPerUse: 2500,
-  } as const);
+  await page.evaluate(input => window.bide.addItem(input), TAKEOUT);
 }

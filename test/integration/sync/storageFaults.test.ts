@@ -1,4 +1,4 @@
-import { ROOT_KEY, ROOT_MIRROR_KEY } from '../../../src/database/keys';
+import { corruptRoots } from '../../../dev/fakes/corruptRoots';
 import { recoverStorage } from '../../../src/store/commands/dataCommands';
 import {
   startSyncedPair,
@@ -30,7 +30,7 @@ it('re-downloads the logs after recovery from a corrupt root and mirror', async 
   const { first, itemId } = await startSyncedPair();
   const logId = await first.logUse(itemId);
   await syncInOrder(first);
-  first.services.storage.entries.set(ROOT_KEY, '{').set(ROOT_MIRROR_KEY, '{');
+  corruptRoots(first.services.storage);
   await first.restart();
   await first.runCommand(recoverStorage());
   await first.runtime.start();
