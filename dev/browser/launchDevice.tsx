@@ -1,9 +1,9 @@
 import { flushSync } from 'react-dom';
 import type { Root } from 'react-dom/client';
 import { App } from '../../App';
-import { ROOT_KEY, ROOT_MIRROR_KEY } from '../../src/database/keys';
 import { createRuntime } from '../../src/runtime/createRuntime';
 import { addItem } from '../../src/store/commands/itemCommands';
+import { corruptRoots } from '../fakes/corruptRoots';
 import { applyInitialState, installSample } from './applyInitialState';
 import { followBrowserSettings } from './browserSettings';
 import { setTheme } from './colorScheme';
@@ -19,6 +19,8 @@ import { erasePersistedState } from './persistence';
 import { preparePage } from './preparePage';
 import { RootView } from './RootView';
 import { setTextScale } from './textScale';
+
+const deviceId = window.frameElement?.getAttribute('name') ?? FIRST_DEVICE_ID;
 
 function followFontScale({ systemPreferences }: BrowserServices): void {
   const applyFontScale = (): void =>
@@ -57,25 +59,24 @@ function createDevice(root: Root, services: BrowserServices): Device {
       window.history.replaceState(null, '', search);
       const parameters = parseParameters(search);
       setTheme(parameters.theme);
-      await launchApp(root, parameters);
+      const newServices = await createBrowserServices(deviceId, parameters);
+      await launchApp(root, newServices, parameters);
     },
   };
 }
 
-/** The browser's counterpart of index.ts: builds the services, starts the runtime and renders. */
+/** The browser's counterpart of index.ts: starts the runtime and renders. */
 async function launchApp(
   root: Root,
+  services: BrowserServices,
   parameters: AddressParameters,
 ): Promise<void> {
-  const deviceId = window.frameElement?.getAttribute('name') ?? FIRST_DEVICE_ID;
-  const services = await createBrowserServices(deviceId, parameters);
   await applyInitialState(deviceId, services, parameters);
   if (parameters.unreadable) {
     services.storage.failReads(1);
   }
   if (parameters.corrupt) {
-    services.storage.setString(ROOT_KEY, '{');
-    services.storage.setString(ROOT_MIRROR_KEY, '{');
+    corruptRoots(services.storage);
   }
   followFontScale(services);
 
@@ -95,6 +96,9 @@ export async function launchDevice(
   root: Root,
   parameters: AddressParameters,
 ): Promise<void> {
-  await preparePage();
-  await launchApp(root, parameters);
+  const [services] = await Promise.all([
+    createBrowserServices(deviceId, parameters),
+    preparePage(),
+  ]);
+  await launchApp(root, services, parameters);
 }
